@@ -1,0 +1,103 @@
+"""One database transaction, and the effects that run only once it has committed."""
+
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
+from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass, field
+from datetime import datetime
+from functools import partial
+from typing import Annotated, NamedTuple, TypeVar
+from uuid import UUID
+
+from fastapi import Depends
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from tamnat.context import AppContext, Context
+from tamnat.database import Table
+from tamnat.errors import NotFoundError
+from tamnat.realtime import get_user_room
+from tamnat.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
+
+RowT = TypeVar("RowT", bound=Table)
+Effect = Callable[[], Awaitable[None]]
+
+
+@dataclass
+class Transaction:
+    """The first argument of every service function. Services never commit."""
+
+    context: AppContext
+    session: AsyncSession
+    now: datetime
+    effects: list[Effect] = field(default_factory=list)
+
+    async def insert_row(self, row: Table) -> None:
+        """Inserts at once, so that `row` has its serial id and other rows can refer to it."""
+        self.session.add(row)
+        await self.session.flush()
+
+    async def lock_row(self, model: type[RowT], primary_key: object) -> RowT:
+        """Takes `FOR NO KEY UPDATE` on a row, and returns its latest committed state.
+
+        Locks are taken in one order: store, branch, store customer, booking, wallet, membership,
+        reward or voucher.
+        """
+        row = await self.session.get(
+            model, primary_key, with_for_update={"key_share": True}, populate_existing=True
+        )
+        if row is None:
+            raise NotFoundError(model.__name__, primary_key)
+        return row
+
+    async def lock_or_insert_row(self, model: type[RowT], primary_key: NamedTuple) -> RowT:
+        """Like `lock_row`, but first inserts a missing row with its default values."""
+        with suppress(NotFoundError):
+            return await self.lock_row(model, primary_key)
+        values = model(**primary_key._asdict()).model_dump()
+        await self.session.exec(insert(model).values(values).on_conflict_do_nothing())
+        return await self.lock_row(model, primary_key)
+
+    async def claim_row(self, statement: SelectOfScalar[RowT]) -> RowT | None:
+        """Locks the first row of `statement` that no other transaction has locked."""
+        claim = statement.limit(1).with_for_update(key_share=True, skip_locked=True)
+        return (await self.session.exec(claim)).first()
+
+    def run_after_commit(self, effect: Effect) -> None:
+        self.effects.append(effect)
+
+    def emit_to_rooms(self, rooms: list[str], event: str, payload: ApiModel) -> None:
+        # Socket.IO treats an empty `to` as a broadcast.
+        if rooms:
+            emit = self.context.socket_server.emit
+            self.run_after_commit(partial(emit, event, payload.to_json(), to=rooms))
+
+    def emit_to_users(self, user_ids: Iterable[UUID], event: str, payload: ApiModel) -> None:
+        self.emit_to_rooms([get_user_room(user_id) for user_id in user_ids], event, payload)
+
+
+@asynccontextmanager
+async def begin_transaction(context: AppContext) -> AsyncIterator[Transaction]:
+    async with AsyncSession(context.engine, expire_on_commit=False) as session:
+        transaction = Transaction(context, session, context.clock.get_time())
+        yield transaction
+        await session.commit()
+
+    for effect in transaction.effects:
+        try:
+            await effect()
+        except Exception:
+            # The change is stored, so the caller must not be told that it failed.
+            logger.exception("An after-commit effect failed")
+
+
+async def provide_transaction(context: Context) -> AsyncIterator[Transaction]:
+    async with begin_transaction(context) as transaction:
+        yield transaction
+
+
+# scope="function" commits before the response is sent; the default scope commits after it.
+RequestTransaction = Annotated[Transaction, Depends(provide_transaction, scope="function")]
