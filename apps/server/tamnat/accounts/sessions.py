@@ -1,0 +1,77 @@
+"""Session tokens: issuing, verifying and revoking them."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from functools import cache, partial
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement, bindparam
+from sqlmodel import col, delete, select
+
+from tamnat.accounts.models import AuthSession, SocketConnection, User
+from tamnat.accounts.schemas import SessionRead, UserRead
+from tamnat.errors import UnauthenticatedError
+from tamnat.transaction import Transaction
+
+SESSION_LIFETIME = timedelta(days=365)
+
+SESSION_USER_QUERY = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    user: User
+    session_id: UUID
+
+
+@cache
+def load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, "HS256")
+
+
+def create_session(transaction: Transaction, user: User) -> SessionRead:
+    auth_session = AuthSession(user_id=user.id, expires_at=transaction.now + SESSION_LIFETIME)
+    transaction.session.add(auth_session)
+    claims = {"sub": str(user.id), "sid": str(auth_session.id)}
+    token = jwt.encode(claims, load_signing_key(transaction.context.secret_key))
+    return SessionRead(token=token, user=UserRead.model_validate(user))
+
+
+async def authenticate_token(transaction: Transaction, token: str) -> Principal:
+    try:
+        claims = jwt.decode(token, load_signing_key(transaction.context.secret_key))
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("token is missing or invalid") from error
+
+    session_id = UUID(claims["sid"])
+    params = {"session_id": session_id, "now": transaction.now}
+    user = await transaction.session.scalar(SESSION_USER_QUERY, params)
+    if user is None:
+        raise UnauthenticatedError("token has expired or was revoked")
+    return Principal(user, session_id)
+
+
+async def revoke_sessions(transaction: Transaction, condition: ColumnElement[bool]) -> None:
+    """Deletes the sessions that match `condition`, and closes their sockets."""
+    socket_ids = await transaction.session.exec(
+        select(SocketConnection.socket_id).join(AuthSession).where(condition)
+    )
+    for socket_id in socket_ids:
+        disconnect = transaction.context.socket_server.disconnect
+        transaction.run_after_commit(partial(disconnect, socket_id))
+    await transaction.session.exec(delete(AuthSession).where(condition))
+
+
+def register_socket(transaction: Transaction, *, socket_id: str, session_id: UUID) -> None:
+    transaction.session.add(SocketConnection(socket_id=socket_id, session_id=session_id))
+
+
+async def unregister_socket(transaction: Transaction, socket_id: str) -> None:
+    await transaction.session.exec(
+        delete(SocketConnection).where(col(SocketConnection.socket_id) == socket_id)
+    )
