@@ -1,0 +1,94 @@
+"""Gives a booking its time and staff member. The caller holds the branch's lock."""
+
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, func
+from sqlmodel import col, select
+
+from tamnat.bookings.availability import SlotQuery, load_search
+from tamnat.bookings.deadlines import calculate_no_show_deadline, get_next_reminder_time
+from tamnat.bookings.models import Booking, BookingStatus
+from tamnat.bookings.slots import SlotSearch
+from tamnat.errors import ConflictError, ErrorCode
+from tamnat.stores.service import emit_slots_update
+from tamnat.transaction import Transaction
+
+BOOKED_MINUTES_QUERY = (
+    select(Booking.staff_id, func.sum(Booking.duration_min))
+    .where(
+        Booking.branch_id == bindparam("branch_id"),
+        Booking.business_date == bindparam("business_date"),
+        Booking.status != BookingStatus.CANCELLED,
+        Booking.status != BookingStatus.NO_SHOW,
+    )
+    .group_by(col(Booking.staff_id))
+)
+
+
+@dataclass(frozen=True)
+class Placement:
+    """A time that satisfies `query`, and the staff who are free then."""
+
+    query: SlotQuery
+    business_date: date
+    start: datetime
+    free_staff_ids: list[UUID]
+
+
+async def load_day_search(
+    transaction: Transaction, query: SlotQuery, business_date: date
+) -> SlotSearch:
+    search = await load_search(transaction, query, business_date, business_date)
+    if not search.staff_calendars:
+        message = f"staff {query.staff_id or 'any'} does not perform service {query.service_id}"
+        raise ConflictError(ErrorCode.STAFF_UNAVAILABLE, message)
+    return search
+
+
+async def find_slot_placement(
+    transaction: Transaction, query: SlotQuery, start: datetime, *, requires_grid: bool = True
+) -> Placement:
+    business_date = query.branch.calendar.get_business_date(start)
+    search = await load_day_search(transaction, query, business_date)
+    if requires_grid and start not in search.iterate_grid(business_date):
+        message = f"start {start.isoformat()} is outside the grid or the booking window"
+        raise ConflictError(ErrorCode.SLOT_UNAVAILABLE, message)
+    free_staff_ids = search.list_free_staff_ids(business_date, start)
+    if not free_staff_ids:
+        raise ConflictError(ErrorCode.SLOT_TAKEN, f"no staff is free at {start.isoformat()}")
+    return Placement(query, business_date, start, free_staff_ids)
+
+
+async def find_earliest_placement(transaction: Transaction, query: SlotQuery) -> Placement:
+    business_date = query.branch.calendar.get_business_date(transaction.now)
+    search = await load_day_search(transaction, query, business_date)
+    start = search.find_earliest_start(business_date)
+    if start is None:
+        message = f"no free time remains on business date {business_date}"
+        raise ConflictError(ErrorCode.NO_FREE_TIME, message)
+    return Placement(query, business_date, start, search.list_free_staff_ids(business_date, start))
+
+
+async def select_least_booked_staff(transaction: Transaction, placement: Placement) -> UUID:
+    if len(placement.free_staff_ids) == 1:
+        return placement.free_staff_ids[0]
+    params = {"branch_id": placement.query.branch.id, "business_date": placement.business_date}
+    rows = await transaction.session.exec(BOOKED_MINUTES_QUERY, params=params)
+    minutes_by_staff_id = dict(rows.all())
+    return min(placement.free_staff_ids, key=lambda staff_id: minutes_by_staff_id.get(staff_id, 0))
+
+
+async def apply_placement(transaction: Transaction, booking: Booking, placement: Placement) -> None:
+    """A booking that is moved keeps its staff member, if that one is free."""
+    if booking.staff_id not in placement.free_staff_ids:
+        booking.staff_id = await select_least_booked_staff(transaction, placement)
+    branch = placement.query.branch
+    booking.business_date = placement.business_date
+    booking.start = placement.start
+    booking.end = booking.start + timedelta(minutes=booking.duration_min)
+    booking.blocked_end = booking.end + timedelta(minutes=booking.buffer_minutes)
+    booking.next_reminder_at = get_next_reminder_time(booking.start, after=transaction.now)
+    booking.no_show_deadline = calculate_no_show_deadline(booking, branch.calendar)
+    emit_slots_update(transaction, branch.id, booking.business_date)

@@ -1,0 +1,63 @@
+"""Changes a booking's time or staff member. The caller has locked the booking."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from tamnat.bookings.availability import CUSTOMER_NOTICE, OPERATOR_NOTICE, build_move_query
+from tamnat.bookings.events import emit_queue_updates
+from tamnat.bookings.models import Booking
+from tamnat.bookings.notifications import notify_customer, notify_operators
+from tamnat.bookings.placement import apply_placement, find_slot_placement
+from tamnat.bookings.schemas import RescheduleRequest
+from tamnat.bookings.transitions import BookingAction, apply_action
+from tamnat.bookings.waitlist import publish_freed_time
+from tamnat.errors import ConflictError, ErrorCode
+from tamnat.notifications.models import NotificationKind
+from tamnat.transaction import Transaction
+
+
+async def reschedule_by_customer(
+    transaction: Transaction, booking: Booking, body: RescheduleRequest
+) -> None:
+    apply_action(booking, BookingAction.RESCHEDULE, transaction.now)
+    booking.is_any_staff = body.staff_id is None
+    if await change_placement(transaction, booking, body, CUSTOMER_NOTICE):
+        await notify_operators(transaction, booking, "ลูกค้าเลื่อนนัด", actor_id=booking.customer_id)
+
+
+async def move_by_store(
+    transaction: Transaction, booking: Booking, body: RescheduleRequest, operator_id: UUID
+) -> None:
+    apply_action(booking, BookingAction.MOVE, transaction.now)
+    is_time_changed = body.start != booking.start
+    if not await change_placement(transaction, booking, body, OPERATOR_NOTICE):
+        return
+    # A customer who chose "any" staff still has what they booked after a reassignment.
+    if is_time_changed or not booking.is_any_staff:
+        booking.is_moved_by_store = True
+    title = "ร้านเลื่อนเวลานัด" if is_time_changed else "ร้านเปลี่ยนผู้ให้บริการ"
+    await notify_customer(transaction, booking, NotificationKind.BOOKING, title)
+    await notify_operators(transaction, booking, title, actor_id=operator_id)
+
+
+async def change_placement(
+    transaction: Transaction, booking: Booking, body: RescheduleRequest, notice: timedelta
+) -> bool:
+    """Returns False if `booking` already satisfies `body`."""
+    is_time_changed = body.start != booking.start
+    query = await build_move_query(transaction, booking, body.staff_id, notice)
+    # An unchanged time may be in the past, or a walk-in's time off the grid.
+    placement = await find_slot_placement(
+        transaction, query, body.start, requires_grid=is_time_changed
+    )
+    if not is_time_changed and booking.staff_id in placement.free_staff_ids:
+        return False
+    if booking.queue_no is not None and placement.business_date != booking.business_date:
+        message = f"a checked-in booking must stay on business date {booking.business_date}"
+        raise ConflictError(ErrorCode.QUEUE_DATE_FIXED, message)
+
+    previous_staff_id = booking.staff_id
+    await publish_freed_time(transaction, booking.branch_id, booking.business_date)
+    await apply_placement(transaction, booking, placement)
+    await emit_queue_updates(transaction, booking, previous_staff_id=previous_staff_id)
+    return True

@@ -1,0 +1,119 @@
+"""Reads bookings as screens show them."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlmodel import col, select
+
+from tamnat.accounts.models import User
+from tamnat.bookings.deadlines import get_refund_deadline, list_reminder_times
+from tamnat.bookings.models import IS_ACTIVE, Booking, BookingStatus, Receipt
+from tamnat.bookings.payments import calculate_cancellation_forfeit
+from tamnat.bookings.positions import calculate_queue_position, load_queues
+from tamnat.bookings.schemas import (
+    BookingEntry,
+    BookingListParams,
+    BookingRead,
+    BranchContact,
+    ReceiptRead,
+)
+from tamnat.bookings.transitions import list_allowed_actions
+from tamnat.catalog.models import Staff
+from tamnat.pagination import INSTANT_KEY, Keyset, Page, PageParams
+from tamnat.stores.models import Branch, Store
+from tamnat.stores.views import build_store_summary
+from tamnat.transaction import Transaction
+
+EARLIEST_FIRST = Keyset([Booking.start, Booking.id], INSTANT_KEY, is_descending=False)
+LATEST_FIRST = Keyset([Booking.start, Booking.id], INSTANT_KEY)
+
+ENTRY_QUERY = (
+    select(Booking, Staff.name, User.name, User.phone)
+    .join(Staff, col(Staff.id) == Booking.staff_id)
+    .outerjoin(User, col(User.id) == Booking.customer_id)
+)
+DETAIL_QUERY: Any = (
+    ENTRY_QUERY.add_columns(Store, Branch, Receipt)
+    .join(Store, col(Store.id) == Booking.store_id)
+    .join(Branch, col(Branch.id) == Booking.branch_id)
+    .outerjoin(Receipt, col(Receipt.booking_id) == Booking.id)
+)
+DETAIL_BY_ID_QUERY = DETAIL_QUERY.where(Booking.id == bindparam("booking_id"))
+CLOSED_STATUSES = [BookingStatus.COMPLETED, BookingStatus.CANCELLED, BookingStatus.NO_SHOW]
+
+
+def build_entry_fields(
+    now: datetime, booking: Booking, staff_name: str, user_name: str | None, user_phone: str | None
+) -> dict[str, Any]:
+    """Takes a row of `ENTRY_QUERY` after `now`."""
+    return {
+        **dict(booking),
+        "actions": list_allowed_actions(booking, now),
+        "staff_name": staff_name,
+        "customer_name": user_name or booking.guest_name,
+        "customer_phone": user_phone or booking.guest_phone,
+    }
+
+
+async def list_entries(transaction: Transaction, *conditions: Any) -> list[BookingEntry]:
+    statement = ENTRY_QUERY.where(*conditions).order_by(*EARLIEST_FIRST.columns)
+    return await fetch_entries(transaction, statement)
+
+
+async def list_entry_page(
+    transaction: Transaction, *conditions: Any, order: Keyset, params: PageParams
+) -> Page[BookingEntry]:
+    statement = order.select_page(ENTRY_QUERY.where(*conditions), params)
+    return order.build_page(await fetch_entries(transaction, statement), params)
+
+
+async def fetch_entries(transaction: Transaction, statement: Any) -> list[BookingEntry]:
+    rows = await transaction.session.exec(statement)
+    return [BookingEntry(**build_entry_fields(transaction.now, *row)) for row in rows]
+
+
+async def build_booking_reads(transaction: Transaction, rows: list[Any]) -> list[BookingRead]:
+    """Takes rows of `DETAIL_QUERY`."""
+    now = transaction.now
+    waiting = [booking for booking, *_ in rows if booking.status == BookingStatus.WAITING]
+    queue = await load_queues(transaction, waiting)
+    return [
+        BookingRead(
+            **build_entry_fields(now, booking, staff_name, user_name, user_phone),
+            store=build_store_summary(transaction, store),
+            branch=BranchContact.model_validate(branch),
+            queue=calculate_queue_position(booking, queue, now),
+            reminder_times=list_pending_reminder_times(booking, now),
+            due_satang=booking.due_satang,
+            held_satang=booking.held_satang,
+            cancellation_forfeit_satang=calculate_cancellation_forfeit(booking, now),
+            refund_deadline=get_refund_deadline(booking),
+            receipt=ReceiptRead.model_validate(receipt) if receipt else None,
+        )
+        for booking, staff_name, user_name, user_phone, store, branch, receipt in rows
+    ]
+
+
+def list_pending_reminder_times(booking: Booking, now: datetime) -> list[datetime]:
+    is_confirmed = booking.status == BookingStatus.CONFIRMED
+    return list_reminder_times(booking.start, after=now) if is_confirmed else []
+
+
+async def get_booking_read(transaction: Transaction, booking_id: UUID) -> BookingRead:
+    rows = await transaction.session.exec(DETAIL_BY_ID_QUERY, params={"booking_id": booking_id})
+    [booking_read] = await build_booking_reads(transaction, rows.all())
+    return booking_read
+
+
+async def list_customer_bookings(
+    transaction: Transaction, customer_id: UUID, params: BookingListParams
+) -> Page[BookingRead]:
+    order = EARLIEST_FIRST if params.is_upcoming else LATEST_FIRST
+    statement = DETAIL_QUERY.where(
+        Booking.customer_id == customer_id,
+        IS_ACTIVE if params.is_upcoming else col(Booking.status).in_(CLOSED_STATUSES),
+    )
+    rows = await transaction.session.exec(order.select_page(statement, params))
+    return order.build_page(await build_booking_reads(transaction, rows.all()), params)
