@@ -1,0 +1,65 @@
+"""What must be settled before an account is deleted or a store is closed."""
+
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import func, literal
+from sqlmodel import col, select
+
+from tamnat.account_deletion.schemas import Blocker, BlockerKind
+from tamnat.bookings.models import IS_ACTIVE, Booking
+from tamnat.errors import ConflictError, ErrorCode
+from tamnat.stores.models import Store
+from tamnat.transaction import Transaction
+from tamnat.wallet.models import Wallet, WalletEntry, WalletEntryStatus
+
+# For each kind: its model, the condition under which a row blocks, and the row's amount.
+OBLIGATIONS: dict[BlockerKind, tuple[Any, Any, Any]] = {
+    BlockerKind.BALANCE: (Wallet, Wallet.balance_satang > 0, Wallet.balance_satang),
+    BlockerKind.PENDING_TOPUP: (
+        WalletEntry,
+        WalletEntry.status == WalletEntryStatus.PENDING,
+        WalletEntry.transferred_satang,
+    ),
+    BlockerKind.ACTIVE_BOOKING: (Booking, IS_ACTIVE, literal(0)),
+}
+
+
+async def list_obligations(
+    transaction: Transaction, party_column: Literal["customer_id", "store_id"], party_id: UUID
+) -> list[Blocker]:
+    blockers = []
+    for kind, (model, condition, amount) in OBLIGATIONS.items():
+        rows = await transaction.session.exec(
+            select(Store.id, Store.name, func.count(), func.sum(amount))
+            .join(model, model.store_id == Store.id)
+            .where(getattr(model, party_column) == party_id, condition)
+            .group_by(col(Store.id))
+        )
+        blockers += [
+            Blocker(kind=kind, store_id=store_id, store_name=name, count=count, amount_satang=total)
+            for store_id, name, count, total in rows
+        ]
+    return blockers
+
+
+async def list_store_blockers(transaction: Transaction, store_id: UUID) -> list[Blocker]:
+    return await list_obligations(transaction, "store_id", store_id)
+
+
+async def list_account_blockers(transaction: Transaction, user_id: UUID) -> list[Blocker]:
+    blockers = await list_obligations(transaction, "customer_id", user_id)
+    open_stores = await transaction.session.exec(
+        select(Store).where(Store.owner_id == user_id, col(Store.closed_at).is_(None))
+    )
+    kind = BlockerKind.OPEN_STORE
+    return blockers + [
+        Blocker(kind=kind, store_id=store.id, store_name=store.name, count=1, amount_satang=0)
+        for store in open_stores
+    ]
+
+
+def require_no_blockers(blockers: list[Blocker], code: ErrorCode) -> None:
+    if blockers:
+        kinds = ", ".join(sorted({blocker.kind for blocker in blockers}))
+        raise ConflictError(code, f"blocked by {kinds}")
