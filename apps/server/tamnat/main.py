@@ -1,0 +1,55 @@
+"""The production entry point: `python -m tamnat.main`."""
+
+import logging
+
+import httpx
+import uvicorn
+from fastapi import FastAPI
+
+from tamnat.accounts.line_client import API_URL, HttpLineClient
+from tamnat.accounts.mailer import SmtpMailer
+from tamnat.app import create_app
+from tamnat.clock import SystemClock
+from tamnat.config import ProductionSettings
+from tamnat.context import AppContext
+from tamnat.database import create_engine
+from tamnat.media.storage import DirectoryMediaStorage
+from tamnat.notifications.push import SocketPushService
+from tamnat.realtime import create_socket_server
+
+
+def create_production_app() -> FastAPI:
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    settings = ProductionSettings()
+    socket_server = create_socket_server(settings)
+    context = AppContext(
+        settings=settings,
+        engine=create_engine(settings),
+        socket_server=socket_server,
+        clock=SystemClock(),
+        mailer=SmtpMailer(settings),
+        line_client=HttpLineClient(settings, httpx.AsyncClient(base_url=API_URL)),
+        push_service=SocketPushService(socket_server),
+        media_storage=DirectoryMediaStorage(settings.media_directory),
+    )
+    return create_app(context)
+
+
+def run_server() -> None:
+    settings = ProductionSettings()
+    uvicorn.run(
+        "tamnat.main:create_production_app",
+        factory=True,
+        host=settings.listen_host,
+        port=settings.port,
+        workers=settings.worker_count,
+        forwarded_allow_ips=settings.trusted_proxy_ips,
+        # Query strings hold coordinates, signatures and LINE's codes.
+        access_log=False,
+        # Compression costs about 100 KB of memory for each socket.
+        ws_per_message_deflate=False,
+    )
+
+
+if __name__ == "__main__":
+    run_server()

@@ -1,0 +1,83 @@
+"""Handles what Socket.IO clients send."""
+
+from typing import Any
+
+from pydantic import ValidationError
+from socketio import exceptions as socket_exceptions
+
+from tamnat.accounts.sessions import authenticate_token, register_socket, unregister_socket
+from tamnat.chat.messages import send_message
+from tamnat.chat.schemas import MessageCreate
+from tamnat.context import AppContext
+from tamnat.error_handlers import EXPECTED_ERRORS, convert_to_app_error
+from tamnat.realtime import get_slots_room, get_user_room
+from tamnat.schemas import ApiModel, ErrorResponse, Token
+from tamnat.stores.schemas import SlotsSubscription
+from tamnat.transaction import begin_transaction
+
+Acknowledgement = dict[str, Any]
+
+
+class Handshake(ApiModel):
+    token: Token
+
+
+def describe_error(error: Exception) -> dict[str, Any]:
+    app_error = convert_to_app_error(error)
+    return ErrorResponse(code=app_error.code, message=app_error.detail).to_json()
+
+
+class SocketHandlers:
+    """An acknowledgement is `{"data": ...}` on success, or `{"error": ErrorResponse}`."""
+
+    def __init__(self, context: AppContext) -> None:
+        self.context = context
+        self.server = context.socket_server
+
+    def register_handlers(self) -> None:
+        self.server.on("connect", self.handle_connect)
+        self.server.on("disconnect", self.handle_disconnect)
+        self.server.on("slots:subscribe", self.handle_slots_subscribe)
+        self.server.on("message:send", self.handle_message_send)
+
+    async def handle_connect(self, socket_id: str, _environ: object, auth: object = None) -> None:
+        try:
+            token = Handshake.model_validate(auth).token
+            async with begin_transaction(self.context) as transaction:
+                principal = await authenticate_token(transaction, token)
+                register_socket(transaction, socket_id=socket_id, session_id=principal.session_id)
+        except EXPECTED_ERRORS as error:
+            raise socket_exceptions.ConnectionRefusedError(describe_error(error)["code"]) from error
+        await self.server.save_session(socket_id, {"token": token, "slots_room": None})
+        await self.server.enter_room(socket_id, get_user_room(principal.user.id))
+
+    async def handle_disconnect(self, socket_id: str, _reason: str) -> None:
+        async with begin_transaction(self.context) as transaction:
+            await unregister_socket(transaction, socket_id)
+
+    async def handle_slots_subscribe(
+        self, socket_id: str, payload: object = None
+    ) -> Acknowledgement:
+        """A socket follows one branch at a time; a null `branchId` follows none."""
+        try:
+            branch_id = SlotsSubscription.model_validate(payload).branch_id
+        except ValidationError as error:
+            return {"error": describe_error(error)}
+        async with self.server.session(socket_id) as socket_session:
+            if socket_session["slots_room"]:
+                await self.server.leave_room(socket_id, socket_session["slots_room"])
+            socket_session["slots_room"] = get_slots_room(branch_id) if branch_id else None
+            if socket_session["slots_room"]:
+                await self.server.enter_room(socket_id, socket_session["slots_room"])
+        return {"data": None}
+
+    async def handle_message_send(self, socket_id: str, payload: object = None) -> Acknowledgement:
+        socket_session = await self.server.get_session(socket_id)
+        try:
+            body = MessageCreate.model_validate(payload)
+            async with begin_transaction(self.context) as transaction:
+                principal = await authenticate_token(transaction, socket_session["token"])
+                message = await send_message(transaction, principal.user, body)
+        except EXPECTED_ERRORS as error:
+            return {"error": describe_error(error)}
+        return {"data": message.to_json()}

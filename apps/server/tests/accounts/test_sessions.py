@@ -1,0 +1,36 @@
+from datetime import timedelta
+
+import pytest
+from socketio.exceptions import ConnectionError as SocketConnectionError
+
+from tests.helpers import get_error, wait_until
+
+
+async def test_request_without_token_is_refused(anonymous_client):
+    assert get_error(await anonymous_client.get("/me")) == (401, "unauthenticated")
+
+
+async def test_sign_out_revokes_token(customer_client):
+    await customer_client.delete("/auth/session")
+
+    assert get_error(await customer_client.get("/me")) == (401, "unauthenticated")
+
+
+async def test_token_expires_after_a_year(customer_client, clock):
+    clock.advance_time(timedelta(days=365))
+
+    assert get_error(await customer_client.get("/me")) == (401, "unauthenticated")
+
+
+async def test_sign_out_closes_socket(customer_client, connect_socket):
+    socket = await connect_socket(customer_client.token)
+
+    await customer_client.delete("/auth/session")
+
+    await wait_until(lambda: not socket.connected)
+    assert socket.namespaces == {}
+
+
+async def test_socket_with_invalid_token_is_refused(connect_socket):
+    with pytest.raises(SocketConnectionError):
+        await connect_socket("invalid")

@@ -1,0 +1,87 @@
+import asyncio
+from collections import defaultdict
+from datetime import datetime
+from io import BytesIO
+
+import httpx
+import socketio
+from PIL import Image
+from pydantic_core import to_jsonable_python
+
+from tamnat.clock import BANGKOK
+
+TEST_DATE = "2027-01-15"
+WAIT_TIMEOUT_SECONDS = 10
+
+
+def parse_time(time_of_day, date=TEST_DATE):
+    return datetime.fromisoformat(f"{date}T{time_of_day}+07:00")
+
+
+def format_time(iso_instant):
+    return datetime.fromisoformat(iso_instant).astimezone(BANGKOK).strftime("%H:%M")
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+async def wait_until(predicate):
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        while not predicate():  # noqa: ASYNC110 (the predicate has no event to wait on)
+            await asyncio.sleep(0.005)
+
+
+def encode_image(image_format="JPEG", size=(60, 40), color="red", **options):
+    buffer = BytesIO()
+    Image.new("RGB", size, color).save(buffer, image_format, **options)
+    return buffer.getvalue()
+
+
+class ApiClient(httpx.AsyncClient):
+    """Calls the API as `user`. UUIDs and datetimes may be passed in `json` and `params`."""
+
+    def __init__(self, transport, user=None, token=None):
+        headers = {"Authorization": f"Bearer {token}"} if token else {}
+        super().__init__(transport=transport, base_url="http://localhost", headers=headers)
+        self.user = user
+        self.token = token
+
+    async def request(self, method, url, *, json=None, params=None, **options):
+        json, params = to_jsonable_python([json, params])
+        return await super().request(method, url, json=json, params=params, **options)
+
+    async def get_json(self, url, **params):
+        """Fails on an error response, and omits `params` that are None."""
+        given_params = {name: value for name, value in params.items() if value is not None}
+        response = await self.get(url, params=given_params)
+        assert response.is_success, response.text
+        return response.json()
+
+    async def post_json(self, url, **body):
+        """Fails on an error response."""
+        response = await self.post(url, json=body)
+        assert response.is_success, response.text
+        return response.json() if response.content else None
+
+    async def upload_file(self, content, purpose="photo", file_name="photo.jpg"):
+        files = {"file": (file_name, content)}
+        return await self.post("/media", params={"purpose": purpose}, files=files)
+
+
+class SocketClient(socketio.AsyncClient):
+    """Records the payloads of every event that it receives."""
+
+    def __init__(self):
+        super().__init__(reconnection=False, handle_sigint=False)
+        self.payloads_by_event = defaultdict(list)
+        self.on("*", lambda event, payload: self.payloads_by_event[event].append(payload))
+
+    async def wait_for_event(self, event):
+        await wait_until(lambda: self.payloads_by_event[event])
+        return self.payloads_by_event[event].pop(0)
+
+    async def list_received(self, event):
+        """A round trip comes first, so that everything emitted earlier has arrived."""
+        await self.call("slots:subscribe", {"branchId": None})
+        return self.payloads_by_event[event]
