@@ -1,5 +1,6 @@
 """Background jobs. Their deadlines are rows in the database, so any process can run them."""
 
+import logging
 from collections.abc import Awaitable, Callable
 from datetime import UTC
 
@@ -17,6 +18,8 @@ from tamnat.media.jobs import delete_expired_media
 from tamnat.promotions.jobs import send_promotion_batch
 from tamnat.transaction import Transaction, begin_transaction
 
+logger = logging.getLogger(__name__)
+
 # Does one unit of work in its transaction, and returns whether more may be due.
 Job = Callable[[Transaction], Awaitable[bool]]
 
@@ -32,10 +35,19 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
 
 
 async def run_job(context: AppContext, job: Job) -> None:
+    """A row that fails is skipped, and retried in the next run."""
+    failed_row_ids: list[object] = []
     has_more_work = True
     while has_more_work:
-        async with begin_transaction(context) as transaction:
-            has_more_work = await job(transaction)
+        try:
+            async with begin_transaction(context) as transaction:
+                transaction.excluded_row_ids = failed_row_ids
+                has_more_work = await job(transaction)
+        except Exception:
+            if transaction.claimed_row_id is None:
+                raise
+            logger.exception("Job %s failed on row %s", job.__name__, transaction.claimed_row_id)
+            failed_row_ids.append(transaction.claimed_row_id)
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:

@@ -34,6 +34,9 @@ class Transaction:
     session: AsyncSession
     now: datetime
     effects: list[Effect] = field(default_factory=list)
+    # `claim_row` skips the first and sets the second, so that a job can pass a row that fails.
+    excluded_row_ids: list[object] = field(default_factory=list)
+    claimed_row_id: object = None
 
     async def insert_row(self, row: Table) -> None:
         """Inserts at once, so that `row` has its serial id and other rows can refer to it."""
@@ -63,8 +66,14 @@ class Transaction:
 
     async def claim_row(self, statement: SelectOfScalar[RowT]) -> RowT | None:
         """Locks the first row of `statement` that no other transaction has locked."""
-        claim = statement.limit(1).with_for_update(key_share=True, skip_locked=True)
-        return (await self.session.exec(claim)).first()
+        claim = (
+            statement.where(statement.selected_columns.id.not_in(self.excluded_row_ids))
+            .limit(1)
+            .with_for_update(key_share=True, skip_locked=True)
+        )
+        row = (await self.session.exec(claim)).first()
+        self.claimed_row_id = dict(row)["id"] if row else None
+        return row
 
     def run_after_commit(self, effect: Effect) -> None:
         self.effects.append(effect)
