@@ -24,6 +24,10 @@ Table.metadata.naming_convention = {
 }
 
 
+# The timeout releases the row locks of a host that froze or lost its network.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c idle_in_transaction_session_timeout=60s"
+
+
 def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -35,7 +39,7 @@ def create_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         # Parameters hold chat text and coordinates, which must stay out of logged errors.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        connect_args={"options": CONNECTION_OPTIONS, "connect_timeout": 5},
     )
 
 
