@@ -20,6 +20,7 @@ from tamnat.context import AppContext
 from tamnat.customers.routes import router as customers_router
 from tamnat.discovery.routes import router as discovery_router
 from tamnat.error_handlers import register_error_handlers
+from tamnat.logs import RequestLogMiddleware
 from tamnat.loyalty.routes import router as loyalty_router
 from tamnat.media.routes import router as media_router
 from tamnat.notifications.routes import router as notifications_router
@@ -87,6 +88,8 @@ def create_api() -> FastAPI:
     api = FastAPI(
         title="Tamnat",
         version="1.0.0",
+        # Also disables /docs, which runs scripts from a CDN. The document is in openapi.json.
+        openapi_url=None,
         lifespan=run_background_jobs,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
@@ -109,6 +112,7 @@ def create_app(context: AppContext) -> FastAPI:
         allow_headers=["Authorization"],
         max_age=7200,
     )
+    app.add_middleware(RequestLogMiddleware)
     SocketHandlers(context).register_handlers()
     app.mount("/socket.io", socketio.ASGIApp(context.socket_server))
     return app

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Literal, Self
 
-from pydantic import Field, SecretStr, model_validator
+from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -13,7 +13,7 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: str
-    database_pool_size: int = 20
+    database_pool_size: PositiveInt = 20
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://[^/]+$")
     cors_origins: list[str] = []
@@ -28,11 +28,12 @@ class ProductionSettings(Settings):
 
     listen_host: str = "127.0.0.1"
     port: int = 8000
-    worker_count: int = 1
+    worker_count: PositiveInt = 1
     trusted_proxy_ips: str = "127.0.0.1"
 
     media_directory: Path
 
+    line_api_url: str = "https://api.line.me"
     line_channel_id: str
     line_channel_secret: SecretStr
     liff_channel_secrets: dict[str, SecretStr] = {}
@@ -44,7 +45,7 @@ class ProductionSettings(Settings):
     smtp_password: SecretStr = SecretStr("")
     smtp_sender: str
 
-    upstream_timeout_seconds: float = 8
+    upstream_timeout_seconds: PositiveFloat = 8
 
     @model_validator(mode="after")
     def validate_worker_count(self) -> Self:

@@ -12,6 +12,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     BODY_TOO_LARGE = auto()
     DATABASE_UNAVAILABLE = auto()
+    INTERNAL_ERROR = auto()
 
     CODE_INCORRECT = auto()
     CODE_EXPIRED = auto()
@@ -112,6 +113,10 @@ class InvalidInputError(AppError):
 
 class RateLimitError(AppError):
     status_code = 429
+
+
+class InternalError(AppError):
+    status_code = 500
 
 
 class UpstreamError(AppError):

@@ -1,25 +1,23 @@
 """The production entry point: `python -m tamnat.main`."""
 
-import logging
-
 import httpx
 import uvicorn
 from fastapi import FastAPI
 
-from tamnat.accounts.line_client import API_URL, HttpLineClient
+from tamnat.accounts.line_client import HttpLineClient
 from tamnat.accounts.mailer import SmtpMailer
 from tamnat.app import create_app
 from tamnat.clock import SystemClock
 from tamnat.config import ProductionSettings
 from tamnat.context import AppContext
 from tamnat.database import create_engine
+from tamnat.logs import LOG_CONFIG
 from tamnat.media.storage import DirectoryMediaStorage
 from tamnat.notifications.push import SocketPushService
 from tamnat.realtime import create_socket_server
 
 
 def create_production_app() -> FastAPI:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
     settings = ProductionSettings()
     socket_server = create_socket_server(settings)
     context = AppContext(
@@ -28,7 +26,7 @@ def create_production_app() -> FastAPI:
         socket_server=socket_server,
         clock=SystemClock(),
         mailer=SmtpMailer(settings),
-        line_client=HttpLineClient(settings, httpx.AsyncClient(base_url=API_URL)),
+        line_client=HttpLineClient(settings, httpx.AsyncClient(base_url=settings.line_api_url)),
         push_service=SocketPushService(socket_server),
         media_storage=DirectoryMediaStorage(settings.media_directory),
     )
@@ -44,7 +42,8 @@ def run_server() -> None:
         port=settings.port,
         workers=settings.worker_count,
         forwarded_allow_ips=settings.trusted_proxy_ips,
-        # Query strings hold coordinates, signatures and LINE's codes.
+        log_config=LOG_CONFIG,
+        # RequestLogMiddleware replaces it.
         access_log=False,
         # Compression costs about 100 KB of memory for each socket.
         ws_per_message_deflate=False,

@@ -1,5 +1,6 @@
 """Handles what Socket.IO clients send."""
 
+import logging
 from typing import Any
 
 from pydantic import ValidationError
@@ -9,17 +10,27 @@ from tamnat.accounts.sessions import authenticate_token, register_socket, unregi
 from tamnat.chat.messages import send_message
 from tamnat.chat.schemas import MessageCreate
 from tamnat.context import AppContext
-from tamnat.error_handlers import EXPECTED_ERRORS, convert_to_app_error
+from tamnat.error_handlers import convert_to_app_error, convert_validation_error
+from tamnat.errors import InvalidInputError
 from tamnat.realtime import get_slots_room, get_user_room
-from tamnat.schemas import ApiModel, ErrorResponse, Token
+from tamnat.schemas import ApiModel, ErrorResponse, ModelT, Token
 from tamnat.stores.schemas import SlotsSubscription
 from tamnat.transaction import begin_transaction
+
+logger = logging.getLogger(__name__)
 
 Acknowledgement = dict[str, Any]
 
 
 class Handshake(ApiModel):
     token: Token
+
+
+def parse_payload(model: type[ModelT], payload: object) -> ModelT:
+    try:
+        return model.model_validate(payload)
+    except ValidationError as error:
+        raise convert_validation_error(error) from error
 
 
 def describe_error(error: Exception) -> dict[str, Any]:
@@ -42,26 +53,30 @@ class SocketHandlers:
 
     async def handle_connect(self, socket_id: str, _environ: object, auth: object = None) -> None:
         try:
-            token = Handshake.model_validate(auth).token
+            token = parse_payload(Handshake, auth).token
             async with begin_transaction(self.context) as transaction:
                 principal = await authenticate_token(transaction, token)
                 register_socket(transaction, socket_id=socket_id, session_id=principal.session_id)
-        except EXPECTED_ERRORS as error:
+        except Exception as error:
             raise socket_exceptions.ConnectionRefusedError(describe_error(error)["code"]) from error
         await self.server.save_session(socket_id, {"token": token, "slots_room": None})
         await self.server.enter_room(socket_id, get_user_room(principal.user.id))
 
     async def handle_disconnect(self, socket_id: str, _reason: str) -> None:
-        async with begin_transaction(self.context) as transaction:
-            await unregister_socket(transaction, socket_id)
+        try:
+            async with begin_transaction(self.context) as transaction:
+                await unregister_socket(transaction, socket_id)
+        except Exception:
+            # Socket.IO frees a socket's rooms only if this handler returns.
+            logger.exception("Unregistering a socket failed")
 
     async def handle_slots_subscribe(
         self, socket_id: str, payload: object = None
     ) -> Acknowledgement:
         """A socket follows one branch at a time; a null `branchId` follows none."""
         try:
-            branch_id = SlotsSubscription.model_validate(payload).branch_id
-        except ValidationError as error:
+            branch_id = parse_payload(SlotsSubscription, payload).branch_id
+        except InvalidInputError as error:
             return {"error": describe_error(error)}
         async with self.server.session(socket_id) as socket_session:
             if socket_session["slots_room"]:
@@ -74,10 +89,10 @@ class SocketHandlers:
     async def handle_message_send(self, socket_id: str, payload: object = None) -> Acknowledgement:
         socket_session = await self.server.get_session(socket_id)
         try:
-            body = MessageCreate.model_validate(payload)
+            body = parse_payload(MessageCreate, payload)
             async with begin_transaction(self.context) as transaction:
                 principal = await authenticate_token(transaction, socket_session["token"])
                 message = await send_message(transaction, principal.user, body)
-        except EXPECTED_ERRORS as error:
+        except Exception as error:
             return {"error": describe_error(error)}
         return {"data": message.to_json()}

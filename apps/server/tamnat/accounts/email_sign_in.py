@@ -50,10 +50,10 @@ async def send_code(context: AppContext, *, email: str, ip_address: str) -> None
             recipient=email, subject="รหัสเข้าสู่ระบบตามนัด", body=MAIL_BODY.format(code=code)
         )
     except UpstreamError:
-        # A code that was never sent must not rate-limit the retry.
+        # A code that was never sent must not rate-limit the retry, unless it was guessed at.
         async with begin_transaction(context) as transaction:
             await transaction.session.exec(
-                delete(EmailCode).where(col(EmailCode.id) == email_code.id)
+                delete(EmailCode).filter_by(id=email_code.id, attempt_count=0)
             )
         raise
 

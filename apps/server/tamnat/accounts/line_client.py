@@ -1,5 +1,6 @@
 """The production `LineClient`, on LINE Login v2.1."""
 
+import asyncio
 from typing import Any
 from urllib.parse import quote, urlencode
 
@@ -11,7 +12,6 @@ from tamnat.config import ProductionSettings
 from tamnat.errors import ErrorCode, InvalidInputError, UpstreamError
 
 AUTHORIZATION_URL = "https://access.line.me/oauth2/v2.1/authorize"
-API_URL = "https://api.line.me"
 
 
 class HttpLineClient:
@@ -51,7 +51,7 @@ class HttpLineClient:
             "redirect_uri": self.redirect_uri,
             **self.get_channel_credentials(channel_id),
         }
-        tokens = (await self.send_request("/oauth2/v2.1/token", data=form)).json()
+        tokens = await self.send_request("/oauth2/v2.1/token", data=form)
         return await self.verify_id_token(
             {"id_token": tokens["id_token"], "client_id": channel_id, "nonce": nonce},
             access_token=tokens["access_token"],
@@ -75,7 +75,7 @@ class HttpLineClient:
             "grant_type": "client_credentials",
             **self.get_channel_credentials(identity.channel_id),
         }
-        channel_token = (await self.send_request("/oauth2/v3/token", data=form)).json()
+        channel_token = await self.send_request("/oauth2/v3/token", data=form)
         await self.send_request(
             "/user/v1/deauthorize",
             headers={"Authorization": f"Bearer {channel_token['access_token']}"},
@@ -83,7 +83,7 @@ class HttpLineClient:
         )
 
     async def verify_id_token(self, form: dict[str, str], *, access_token: str) -> LineIdentity:
-        claims = (await self.send_request("/oauth2/v2.1/verify", data=form)).json()
+        claims = await self.send_request("/oauth2/v2.1/verify", data=form)
         return LineIdentity(
             line_id=claims["sub"],
             display_name=claims.get("name"),
@@ -95,21 +95,26 @@ class HttpLineClient:
         secret = self.channel_secrets[channel_id].get_secret_value()
         return {"client_id": channel_id, "client_secret": secret}
 
-    async def send_request(self, path: str, **options: Any) -> httpx.Response:
-        timeout = self.settings.upstream_timeout_seconds
+    async def send_request(self, path: str, **options: Any) -> Any:
+        """Returns the response's JSON body."""
         try:
-            response = await self.http_client.post(path, timeout=timeout, **options)
-        except httpx.TransportError as error:
+            # The timeout of httpx applies to each read, not to the whole response.
+            async with asyncio.timeout(self.settings.upstream_timeout_seconds):
+                response = await self.http_client.post(path, timeout=None, **options)
+            return parse_response(path, response)
+        except (httpx.RequestError, TimeoutError, ValueError) as error:
             message = f"LINE {path} failed with {type(error).__name__}"
             raise UpstreamError(ErrorCode.LINE_UNAVAILABLE, message) from error
 
-        if response.status_code == httpx.codes.BAD_REQUEST:
-            # LINE distinguishes an expired token only by its description.
-            description = response.json().get("error_description")
-            is_expired = description == "IdToken expired."
-            code = ErrorCode.LINE_TOKEN_EXPIRED if is_expired else ErrorCode.LINE_REJECTED
-            raise InvalidInputError(code, f"LINE {path} answered 400: {description}")
-        if not response.is_success:
-            message = f"LINE {path} answered {response.status_code}"
-            raise UpstreamError(ErrorCode.LINE_UNAVAILABLE, message)
-        return response
+
+def parse_response(path: str, response: httpx.Response) -> Any:
+    if response.status_code == httpx.codes.BAD_REQUEST:
+        # LINE distinguishes an expired token only by its description.
+        description = response.json().get("error_description")
+        is_expired = description == "IdToken expired."
+        code = ErrorCode.LINE_TOKEN_EXPIRED if is_expired else ErrorCode.LINE_REJECTED
+        raise InvalidInputError(code, f"LINE {path} answered 400: {description}")
+    if not response.is_success:
+        message = f"LINE {path} answered {response.status_code}"
+        raise UpstreamError(ErrorCode.LINE_UNAVAILABLE, message)
+    return None if response.status_code == httpx.codes.NO_CONTENT else response.json()

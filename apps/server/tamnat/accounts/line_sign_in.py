@@ -10,6 +10,8 @@ import secrets
 from datetime import timedelta
 from urllib.parse import urlencode
 
+from sqlmodel import delete
+
 from tamnat.accounts.models import LineAuthorization, User
 from tamnat.accounts.schemas import (
     LiffCredentials,
@@ -71,9 +73,8 @@ async def build_return_url(transaction: Transaction, params: LineCallbackParams)
     return f"{return_url}?{urlencode(params.model_dump(exclude_none=True))}"
 
 
-async def consume_nonce(transaction: Transaction, credentials: LineCodeCredentials) -> str:
-    session = transaction.session
-    authorization = await session.get(LineAuthorization, credentials.state, with_for_update=True)
+async def get_nonce(transaction: Transaction, credentials: LineCodeCredentials) -> str:
+    authorization = await transaction.session.get(LineAuthorization, credentials.state)
     if (
         authorization is None
         or authorization.expires_at <= transaction.now
@@ -81,7 +82,6 @@ async def consume_nonce(transaction: Transaction, credentials: LineCodeCredentia
     ):
         message = "state and codeVerifier match no pending authorization"
         raise InvalidInputError(ErrorCode.LINE_REJECTED, message)
-    await session.delete(authorization)
     return authorization.nonce
 
 
@@ -92,10 +92,14 @@ async def verify_credentials(context: AppContext, credentials: LineCredentials) 
             id_token=credentials.id_token, access_token=credentials.access_token
         )
     async with begin_transaction(context) as transaction:
-        nonce = await consume_nonce(transaction, credentials)
-    return await context.line_client.exchange_code(
+        nonce = await get_nonce(transaction, credentials)
+    identity = await context.line_client.exchange_code(
         code=credentials.code, code_verifier=credentials.code_verifier, nonce=nonce
     )
+    # Deleted last, so that the request can be retried while LINE is unavailable.
+    async with begin_transaction(context) as transaction:
+        await transaction.session.exec(delete(LineAuthorization).filter_by(state=credentials.state))
+    return identity
 
 
 async def create_line_session(context: AppContext, credentials: LineCredentials) -> SessionRead:

@@ -7,7 +7,7 @@ import httpx
 import jwt
 import pytest
 
-from tamnat.accounts.line_client import API_URL, HttpLineClient
+from tamnat.accounts.line_client import HttpLineClient
 from tamnat.adapters import LineIdentity
 from tamnat.errors import AppError
 
@@ -45,7 +45,7 @@ def line_api():
 def line_client(production_settings, line_api):
     transport = httpx.MockTransport(line_api.handle_request)
     return HttpLineClient(
-        production_settings, httpx.AsyncClient(base_url=API_URL, transport=transport)
+        production_settings, httpx.AsyncClient(base_url="http://line.invalid", transport=transport)
     )
 
 
