@@ -1,6 +1,8 @@
+from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import ColumnElement, and_, func
+from sqlalchemy.orm import Mapped
 from sqlmodel import col, select
 
 from tamnat.accounts.models import User
@@ -8,32 +10,44 @@ from tamnat.chat.access import Participant
 from tamnat.chat.models import ChatSide, Conversation
 from tamnat.chat.schemas import ConversationHeader, ConversationRead
 from tamnat.pagination import INSTANT_KEY, Keyset, Page, PageParams
-from tamnat.stores.models import Store
+from tamnat.stores.models import StaffRole, Store
 from tamnat.stores.service import get_store, list_branches
 from tamnat.stores.views import build_store_summary
 from tamnat.transaction import Transaction
 
 LATEST_FIRST = Keyset([Conversation.last_at, Conversation.id], INSTANT_KEY)
 
-OWNER_COLUMN_BY_SIDE = {
-    ChatSide.CUSTOMER: col(Conversation.customer_id),
-    ChatSide.STORE: col(Conversation.store_id),
-}
-UNREAD_COLUMN_BY_SIDE = {
-    ChatSide.CUSTOMER: col(Conversation.customer_unread_count),
-    ChatSide.STORE: col(Conversation.store_unread_count),
-}
+
+@dataclass(frozen=True)
+class Inbox:
+    """The conversations that one side lists, and the column with that side's unread count."""
+
+    condition: ColumnElement[bool]
+    unread_column: Mapped[int]
+
+
+def build_customer_inbox(customer_id: UUID) -> Inbox:
+    condition = col(Conversation.customer_id) == customer_id
+    return Inbox(condition, col(Conversation.customer_unread_count))
+
+
+def build_operator_inbox(operator: StaffRole) -> Inbox:
+    """Omits the operator's own conversation, which they can read and answer only as a customer."""
+    condition = and_(
+        col(Conversation.store_id) == operator.store_id,
+        col(Conversation.customer_id) != operator.user_id,
+    )
+    return Inbox(condition, col(Conversation.store_unread_count))
 
 
 async def list_conversations(
-    transaction: Transaction, side: ChatSide, owner_id: UUID, params: PageParams
+    transaction: Transaction, inbox: Inbox, params: PageParams
 ) -> Page[ConversationRead]:
-    """`owner_id` is a customer's id or a store's, according to `side`."""
     statement = (
-        select(Conversation, Store, User.name, UNREAD_COLUMN_BY_SIDE[side])
+        select(Conversation, Store, User.name, inbox.unread_column)
         .join(Store, col(Store.id) == Conversation.store_id)
         .join(User, col(User.id) == Conversation.customer_id)
-        .where(OWNER_COLUMN_BY_SIDE[side] == owner_id)
+        .where(inbox.condition)
     )
     rows = await transaction.session.exec(LATEST_FIRST.select_page(statement, params))
     items = [
@@ -48,10 +62,8 @@ async def list_conversations(
     return LATEST_FIRST.build_page(items, params)
 
 
-async def count_unread_messages(transaction: Transaction, side: ChatSide, owner_id: UUID) -> int:
-    statement = select(func.coalesce(func.sum(UNREAD_COLUMN_BY_SIDE[side]), 0)).where(
-        OWNER_COLUMN_BY_SIDE[side] == owner_id
-    )
+async def count_unread_messages(transaction: Transaction, inbox: Inbox) -> int:
+    statement = select(func.coalesce(func.sum(inbox.unread_column), 0)).where(inbox.condition)
     return (await transaction.session.exec(statement)).one()
 
 

@@ -18,7 +18,7 @@ from tamnat.media.service import attach_media
 from tamnat.pagination import SERIAL_KEY, Keyset, Page, PageParams
 from tamnat.schemas import ApiModel
 from tamnat.stores.access import list_operator_ids
-from tamnat.stores.customers import CustomerKey, register_customer
+from tamnat.stores.customers import CustomerKey, lock_customer, register_customer
 from tamnat.stores.service import get_store, require_open_store
 from tamnat.transaction import Transaction
 
@@ -73,12 +73,21 @@ async def check_message_rate(transaction: Transaction, sender_id: UUID) -> None:
         raise RateLimitError(ErrorCode.MESSAGE_RATE_LIMITED, message)
 
 
+async def lock_sender(transaction: Transaction, participant: Participant, sender: User) -> None:
+    """Also waits for an account deletion in progress, so that no message outlives it."""
+    if participant.side == ChatSide.CUSTOMER:
+        await register_customer(transaction, participant.key)
+    else:
+        await lock_customer(transaction, participant.key)
+    # The request id and the rate limit apply per sender, across conversations.
+    require_complete_profile(await transaction.lock_row(User, sender.id))
+
+
 async def send_message(transaction: Transaction, sender: User, body: MessageCreate) -> MessageRead:
-    require_complete_profile(sender)
     participant = await require_participant(transaction, sender, body.store_id, body.customer_id)
     store = await get_store(transaction, body.store_id)
     require_open_store(store)
-    await register_customer(transaction, participant.key)
+    await lock_sender(transaction, participant, sender)
 
     repeat_query = MESSAGE_QUERY.where(
         Message.sender_id == sender.id, Message.request_id == body.request_id

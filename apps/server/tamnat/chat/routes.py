@@ -3,7 +3,6 @@ from fastapi import APIRouter
 from tamnat.accounts.dependencies import CurrentUser
 from tamnat.chat import conversations, messages
 from tamnat.chat.access import ChatParticipant
-from tamnat.chat.models import ChatSide
 from tamnat.chat.schemas import ConversationHeader, ConversationRead, MessageRead, ReadReceiptCreate
 from tamnat.pagination import Page, PageQuery
 from tamnat.schemas import CountRead
@@ -17,34 +16,32 @@ router = APIRouter(tags=["chat"])
 async def list_own_conversations(
     transaction: RequestTransaction, user: CurrentUser, params: PageQuery
 ) -> Page[ConversationRead]:
-    return await conversations.list_conversations(transaction, ChatSide.CUSTOMER, user.id, params)
+    inbox = conversations.build_customer_inbox(user.id)
+    return await conversations.list_conversations(transaction, inbox, params)
 
 
 @router.get("/me/conversations/unread-count")
 async def count_own_unread_messages(
     transaction: RequestTransaction, user: CurrentUser
 ) -> CountRead:
-    count = await conversations.count_unread_messages(transaction, ChatSide.CUSTOMER, user.id)
-    return CountRead(count=count)
+    inbox = conversations.build_customer_inbox(user.id)
+    return CountRead(count=await conversations.count_unread_messages(transaction, inbox))
 
 
 @router.get("/stores/{store_id}/conversations")
 async def list_store_conversations(
     transaction: RequestTransaction, operator: Operator, params: PageQuery
 ) -> Page[ConversationRead]:
-    return await conversations.list_conversations(
-        transaction, ChatSide.STORE, operator.store_id, params
-    )
+    inbox = conversations.build_operator_inbox(operator)
+    return await conversations.list_conversations(transaction, inbox, params)
 
 
 @router.get("/stores/{store_id}/conversations/unread-count")
 async def count_store_unread_messages(
     transaction: RequestTransaction, operator: Operator
 ) -> CountRead:
-    count = await conversations.count_unread_messages(
-        transaction, ChatSide.STORE, operator.store_id
-    )
-    return CountRead(count=count)
+    inbox = conversations.build_operator_inbox(operator)
+    return CountRead(count=await conversations.count_unread_messages(transaction, inbox))
 
 
 @router.get("/conversations/{store_id}/{customer_id}/header")

@@ -1,4 +1,5 @@
 from typing import Annotated, Literal
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
@@ -38,7 +39,8 @@ async def upload_media(
 
     new_file = await uploads.prepare_upload(
         content=await file.read(),
-        file_name=file_name or file.filename or "",
+        # Clients percent-encode the name in a multipart header, but not a form field.
+        file_name=file_name or unquote(file.filename or ""),
         purpose=MediaPurpose(purpose),
     )
     async with begin_transaction(context) as transaction:

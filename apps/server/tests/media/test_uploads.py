@@ -90,3 +90,7 @@ async def test_oversize_stream_is_not_read_whole(customer_client):
     )
 
     assert (response.status_code, sent_megabytes) == (413, 6)
+
+
+async def test_empty_file_is_refused(customer_client):
+    assert get_error(await customer_client.upload_file(b"", "chat")) == (422, "file_empty")
