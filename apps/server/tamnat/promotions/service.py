@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam
 from sqlmodel import col, select
 
-from tamnat.errors import NotFoundError
+from tamnat.errors import ErrorCode, InvalidInputError, NotFoundError
 from tamnat.pagination import INSTANT_KEY, Keyset, Page, PageParams
 from tamnat.promotions.models import Promotion
 from tamnat.promotions.schemas import PromotionRead, PromotionWrite
@@ -40,6 +40,9 @@ async def list_promotions(
 
 
 def create_promotion(transaction: Transaction, store_id: UUID, body: PromotionWrite) -> Promotion:
+    if body.ends_at <= transaction.now:
+        message = f"endsAt must be in the future, got {body.ends_at}"
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message)
     promotion = Promotion(**body.model_dump(), store_id=store_id)
     transaction.session.add(promotion)
     return promotion
