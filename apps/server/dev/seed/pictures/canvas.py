@@ -50,18 +50,26 @@ class Canvas:
     y_axis: complex = SUPERSAMPLING_FACTOR * 1j
 
     def transform_axes(self, x: float, y: float, scale: float = 1, degrees: float = 0) -> Self:
-        factor = cmath.rect(scale, math.radians(degrees))
-        [origin] = self.to_pixels([complex(x, y)])
+        direction = cmath.rect(scale, math.radians(degrees))
         return replace(
-            self, origin=complex(*origin), x_axis=self.x_axis * factor, y_axis=self.y_axis * factor
+            self,
+            origin=self.origin + self.to_pixel_offset(complex(x, y)),
+            x_axis=self.to_pixel_offset(direction),
+            y_axis=self.to_pixel_offset(direction * 1j),
         )
 
+    def scale_width(self, ratio: float) -> Self:
+        return replace(self, x_axis=self.x_axis * ratio)
+
     def list_mirrored_sides(self) -> list[Self]:
-        return [self, replace(self, x_axis=-self.x_axis)]
+        return [self, self.scale_width(-1)]
+
+    def to_pixel_offset(self, point: complex) -> complex:
+        return point.real * self.x_axis + point.imag * self.y_axis
 
     def to_pixels(self, points: list[complex]) -> list[tuple[float, float]]:
-        offsets = (point.real * self.x_axis + point.imag * self.y_axis for point in points)
-        return [((self.origin + offset).real, (self.origin + offset).imag) for offset in offsets]
+        pixels = (self.origin + self.to_pixel_offset(point) for point in points)
+        return [(pixel.real, pixel.imag) for pixel in pixels]
 
     def fill_path(self, path: str, color: str) -> None:
         ImageDraw.Draw(self.image, "RGBA").polygon(self.to_pixels(parse_path(path)), color)
