@@ -62,6 +62,9 @@ def schedule_today(timeline: Timeline, store: SeededStore, users: UsersByName) -
     snapshot_time = timeline.now if is_open else timeline.get_instant(0, "13:50")
     current_slot = find_current_slot(hours, snapshot_time)
 
+    def get_event_time(offset_minutes: int) -> datetime:
+        return max(hours.start, snapshot_time + offset_minutes * MINUTE)
+
     for name, service_name, staff_name, start_offset in ON_TIME_BOOKINGS:
         plan = BookingPlan(store, service_name, staff_name, current_slot + start_offset * MINUTE)
         if hours.contains(Interval(plan.start, plan.end)):
@@ -73,16 +76,16 @@ def schedule_today(timeline: Timeline, store: SeededStore, users: UsersByName) -
         plan.schedule_creation(timeline, users[name])
         for reminder_offset in REMINDER_OFFSETS:
             timeline.add_event(plan.start - reminder_offset, run_due_jobs)
-        timeline.add_event(snapshot_time + check_in_offset * MINUTE, plan.check_in_booking)
-        plan.schedule_service(timeline, called_at=snapshot_time + call_offset * MINUTE)
+        timeline.add_event(get_event_time(check_in_offset), plan.check_in_booking)
+        plan.schedule_service(timeline, called_at=get_event_time(call_offset))
 
     late_booking = BookingPlan(store, COLORING, "ช่างบี", current_slot - SLOT_LENGTH)
     late_booking.schedule_creation(timeline, users["นิด"])
 
-    arrival_time = min(snapshot_time - 2 * MINUTE, hours.end - SLOT_LENGTH)
+    arrival_time = min(get_event_time(-2), hours.end - SLOT_LENGTH)
     walk_in = BookingPlan(store, BLOW_DRY, "ช่างเอก", arrival_time)
     timeline.add_event(arrival_time, partial(walk_in.create_guest_booking, guest_name="สมใจ"))
-    walk_in.schedule_service(timeline, called_at=snapshot_time + MINUTE)
+    walk_in.schedule_service(timeline, called_at=get_event_time(1))
 
 
 def find_current_slot(hours: Interval, snapshot_time: datetime) -> datetime:

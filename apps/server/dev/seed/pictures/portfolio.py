@@ -8,6 +8,8 @@ PHOTOS_PER_STAFF = 3
 BACKGROUND_PALETTES = ["peach", "jade", "lilac", "sky", "rose", "amber", "mint"]
 HAIR_COLORS = ["#8a5638", "#33282e", "#b5553c", "#c79a62", "#6d3550"]
 SKIN_COLORS = ["#f0c09c", "#e2a982", "#cf9068"]
+# Width ratio and lightness.
+HAIR_LAYERS = [(1, 0), (0.84, 0.14), (0.7, 0.03), (0.46, 0.2), (0.32, 0.07)]
 LONG_HAIR_PATHS = [
     # Waves
     "M-1,-190 C90,-195 122,-120 120,-50 C118,0 156,20 142,70 C132,105 168,135 138,175 "
@@ -22,26 +24,19 @@ LONG_HAIR_PATHS = [
 
 
 def draw_shoulders(canvas: Canvas, skin_color: str, shirt_color: str) -> None:
-    canvas.fill_box(0, 125, 390, 300, shirt_color, 110)
-    canvas.fill_ellipse(0, 128, 136, 66, skin_color)
-    canvas.fill_box(0, 20, 84, 120, skin_color)
+    for side in canvas.list_mirrored_sides():
+        side.fill_path("M-1,120 L60,118 C150,136 196,160 202,280 L-1,280", shirt_color)
+        side.fill_path("M-1,20 L42,20 42,90 Q44,112 64,119 Q48,160 -1,160", skin_color)
 
 
 def draw_long_hair(canvas: Canvas, palette: Palette, index: int) -> None:
     """A back view. Narrower copies of the outline form the strands."""
     color = HAIR_COLORS[index % len(HAIR_COLORS)]
-    draw_shoulders(canvas, SKIN_COLORS[index % len(SKIN_COLORS)], palette.accent)
+    path = LONG_HAIR_PATHS[index % len(LONG_HAIR_PATHS)]
+    draw_shoulders(canvas, SKIN_COLORS[index % len(SKIN_COLORS)], CREAM)
     for side in canvas.list_mirrored_sides():
-        for width_ratio, lightness in [
-            (1, 0),
-            (0.84, 0.14),
-            (0.7, 0.03),
-            (0.46, 0.2),
-            (0.32, 0.07),
-        ]:
-            layer = Canvas(side.image, side.origin, side.x_axis * width_ratio, side.y_axis)
-            path = LONG_HAIR_PATHS[index % len(LONG_HAIR_PATHS)]
-            layer.fill_path(path, mix_colors(color, "#ffd9b0", lightness))
+        for width_ratio, lightness in HAIR_LAYERS:
+            side.scale_width(width_ratio).fill_path(path, mix_colors(color, "#ffd9b0", lightness))
     for y in (-92, -70):
         canvas.transform_axes(88, y, degrees=-20).fill_box(0, 0, 58, 11, GOLD, 5)
 
@@ -86,7 +81,7 @@ DRAW_FUNCTIONS = {"long_hair": draw_long_hair, "short_hair": draw_short_hair, "n
 def render_portfolio_photo(subject: str, index: int) -> bytes:
     palette = PALETTES[BACKGROUND_PALETTES[index % len(BACKGROUND_PALETTES)]]
     canvas = create_canvas(PHOTO_SIZE, PHOTO_SIZE, palette.wall)
-    canvas.fill_circle(0, 0, 228, HIGHLIGHT)
+    canvas.fill_circle(0, 0, 228, mix_colors(palette.wall, palette.dark, 0.12))
     DRAW_FUNCTIONS[subject](canvas, palette, index)
     return canvas.to_jpeg()
 
