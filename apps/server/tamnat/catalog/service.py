@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from tamnat.catalog.listing import Catalog, lock_catalog, publish_catalog
@@ -49,7 +50,7 @@ async def update_service(
 async def create_staff(transaction: Transaction, access: BranchAccess, body: StaffWrite) -> Staff:
     catalog = await lock_catalog(transaction, access.branch.store_id)
     check_catalog_size("staff", len(catalog.staff))
-    check_service_ids(catalog, body.service_ids)
+    check_ids("serviceIds", body.service_ids, catalog.services)
     await replace_photos(
         transaction, old_keys=[], new_keys=body.photo_keys, uploader_id=access.operator.user_id
     )
@@ -65,7 +66,7 @@ async def update_staff(
 ) -> Staff:
     catalog = await lock_catalog(transaction, access.branch.store_id)
     staff = await get_staff(transaction, branch_id=access.branch.id, staff_id=staff_id)
-    check_service_ids(catalog, body.service_ids)
+    check_ids("serviceIds", body.service_ids, catalog.services)
     await replace_photos(
         transaction,
         old_keys=staff.photo_keys,
@@ -77,15 +78,16 @@ async def update_staff(
     return staff
 
 
-def check_service_ids(catalog: Catalog, service_ids: list[UUID]) -> None:
-    if unknown_ids := set(service_ids) - {service.id for service in catalog.services}:
-        message = f"serviceIds must belong to the store, got {', '.join(map(str, unknown_ids))}"
+def check_ids(field_name: str, ids: list[UUID], store_rows: Sequence[Service | Staff]) -> None:
+    if unknown_ids := set(ids) - {row.id for row in store_rows}:
+        message = f"{field_name} must belong to the store, got {', '.join(map(str, unknown_ids))}"
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message)
 
 
 def assign_service(catalog: Catalog, service_id: UUID, staff_ids: list[UUID] | None) -> None:
     if staff_ids is None:
         return
+    check_ids("staffIds", staff_ids, catalog.staff)
     for staff in catalog.staff:
         other_ids = [other_id for other_id in staff.service_ids if other_id != service_id]
         staff.service_ids = [*other_ids, service_id] if staff.id in staff_ids else other_ids

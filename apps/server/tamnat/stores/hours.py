@@ -3,11 +3,12 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from itertools import chain
 from typing import Annotated, Self
 
 from pydantic import Field, model_validator
 
-from tamnat.clock import Interval, to_bangkok_date, to_instant
+from tamnat.clock import Interval, list_dates, to_bangkok_date, to_instant
 from tamnat.schemas import ApiModel, IsoWeekday
 
 ONE_DAY = timedelta(days=1)
@@ -94,11 +95,16 @@ class OpeningCalendar:
         is_overnight = previous_closing is not None and instant < previous_closing
         return calendar_date - ONE_DAY if is_overnight else calendar_date
 
-    def find_next_open_interval(self, instant: datetime) -> Interval | None:
-        """Returns the interval that contains `instant`, or else the next one within a week."""
+    def is_open(self, instant: datetime) -> bool:
+        intervals = self.list_open_intervals(self.get_business_date(instant))
+        return any(interval.start <= instant < interval.end for interval in intervals)
+
+    def find_next_status_change(self, instant: datetime) -> datetime | None:
+        """Returns the next opening or closing after `instant`, if there is one within a week."""
+        is_open_now = self.is_open(instant)
         first_date = self.get_business_date(instant)
-        for day_offset in range(8):
-            for interval in self.list_open_intervals(first_date + timedelta(days=day_offset)):
-                if instant < interval.end:
-                    return interval
+        for business_date in list_dates(first_date, first_date + timedelta(weeks=1)):
+            for boundary in chain.from_iterable(self.list_open_intervals(business_date)):
+                if boundary > instant and self.is_open(boundary) != is_open_now:
+                    return boundary
         return None

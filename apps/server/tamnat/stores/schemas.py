@@ -88,7 +88,7 @@ class BranchRead(ApiModel):
     business_date: date
     is_open: bool
     open_status_changes_at: datetime | None = Field(
-        description="When an open branch next closes, or a closed one opens within a week."
+        description="When the branch next opens or closes; null if it does neither within a week."
     )
 
 

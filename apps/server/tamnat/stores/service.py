@@ -6,7 +6,7 @@ from sqlmodel import col, select
 from tamnat.accounts.models import User
 from tamnat.accounts.service import require_complete_profile
 from tamnat.clock import to_bangkok_date
-from tamnat.errors import ConflictError, ErrorCode, NotFoundError
+from tamnat.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
 from tamnat.media.service import replace_photos
 from tamnat.realtime import get_slots_room
 from tamnat.stores.categories import SEARCH_TERMS_BY_CATEGORY
@@ -16,8 +16,9 @@ from tamnat.stores.schemas import BranchWrite, ClosedDatesUpdate, SlotsUpdateEve
 from tamnat.text import build_search_text
 from tamnat.transaction import Transaction
 
-# A store's branches, services, staff and rewards are returned whole, so each list is bounded.
+# Bounds each list that is returned whole: branches, services, staff, rewards and invitations.
 MAX_CATALOG_SIZE = 200
+MAX_CLOSED_DATE_COUNT = 500
 CLOSED_DATE_RETENTION = timedelta(days=31)
 
 
@@ -40,6 +41,8 @@ async def list_branches(transaction: Transaction, store_id: UUID) -> list[Branch
         select(Branch)
         .where(Branch.store_id == store_id)
         .order_by(col(Branch.created_at), col(Branch.id))
+        # The access check may have loaded a branch before the caller took the store's lock.
+        .execution_options(populate_existing=True)
     )
     return list(await transaction.session.exec(statement))
 
@@ -91,6 +94,7 @@ async def create_branch(transaction: Transaction, store_id: UUID, body: BranchWr
 
 async def update_branch(transaction: Transaction, branch: Branch, body: BranchWrite) -> None:
     store = await transaction.lock_row(Store, branch.store_id)
+    await transaction.lock_row(Branch, branch.id)
     branch.sqlmodel_update(dict(body))
     index_branch(store, branch)
     emit_slots_update(transaction, branch.id)
@@ -104,6 +108,9 @@ async def update_closed_dates(
     dates = {closed_date for closed_date in branch.closed_dates if closed_date >= oldest_date}
     changed_dates = set(body.dates)
     branch.closed_dates = sorted(dates | changed_dates if body.is_closed else dates - changed_dates)
+    if len(branch.closed_dates) > MAX_CLOSED_DATE_COUNT:
+        message = f"the limit is {MAX_CLOSED_DATE_COUNT} closed dates per branch"
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message)
     emit_slots_update(transaction, branch.id)
     return branch
 

@@ -3,6 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
 from tamnat.accounts.models import User
@@ -12,6 +13,7 @@ from tamnat.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundE
 from tamnat.stores.access import find_operator
 from tamnat.stores.models import Invitation, Role, StaffRole, Store
 from tamnat.stores.schemas import InvitationRead, OperatedStore, OperatorRead, StoreEvent, TeamRead
+from tamnat.stores.service import check_catalog_size
 from tamnat.stores.views import build_store_summary
 from tamnat.transaction import Transaction
 
@@ -38,11 +40,7 @@ async def get_team(transaction: Transaction, store_id: UUID) -> TeamRead:
         .where(StaffRole.store_id == store_id)
         .order_by(col(StaffRole.role), col(StaffRole.created_at))
     )
-    invitations = await transaction.session.exec(
-        select(Invitation)
-        .where(Invitation.store_id == store_id, Invitation.expires_at > transaction.now)
-        .order_by(col(Invitation.expires_at).desc())
-    )
+    invitations = await list_valid_invitations(transaction, store_id)
     return TeamRead(
         operators=[
             OperatorRead(user_id=user.id, name=user.name, phone=user.phone, role=operator.role)
@@ -52,7 +50,17 @@ async def get_team(transaction: Transaction, store_id: UUID) -> TeamRead:
     )
 
 
-def create_invitation(transaction: Transaction, store_id: UUID) -> Invitation:
+async def list_valid_invitations(transaction: Transaction, store_id: UUID) -> list[Invitation]:
+    statement = (
+        select(Invitation)
+        .where(Invitation.store_id == store_id, Invitation.expires_at > transaction.now)
+        .order_by(col(Invitation.expires_at).desc())
+    )
+    return list(await transaction.session.exec(statement))
+
+
+async def create_invitation(transaction: Transaction, store_id: UUID) -> Invitation:
+    check_catalog_size("invitations", len(await list_valid_invitations(transaction, store_id)))
     invitation = Invitation(
         store_id=store_id, code=generate_code(), expires_at=transaction.now + INVITATION_LIFETIME
     )
@@ -78,13 +86,16 @@ async def accept_invitation(transaction: Transaction, user: User, code: str) -> 
     if invitation is None:
         raise InvalidInputError(ErrorCode.INVITATION_INVALID, "code is unknown, used or expired")
     store = await transaction.session.get_one(Store, invitation.store_id)
-    if await find_operator(transaction, store_id=store.id, user_id=user.id):
+    inserted_user_id = await transaction.session.scalar(
+        insert(StaffRole)
+        .values(store_id=store.id, user_id=user.id, role=Role.STAFF, created_at=transaction.now)
+        .on_conflict_do_nothing()
+        .returning(col(StaffRole.user_id))
+    )
+    if inserted_user_id is None:
         raise ConflictError(ErrorCode.ALREADY_OPERATOR, f"user already operates store {store.id}")
 
     await transaction.session.delete(invitation)
-    transaction.session.add(
-        StaffRole(store_id=store.id, user_id=user.id, role=Role.STAFF, created_at=transaction.now)
-    )
     transaction.emit_to_users([store.owner_id], "team:update", StoreEvent(store_id=store.id))
     return OperatedStore(store=build_store_summary(transaction, store), role=Role.STAFF)
 

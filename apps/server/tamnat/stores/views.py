@@ -40,14 +40,10 @@ def build_store_read(transaction: Transaction, store: Store) -> StoreRead:
 
 
 def build_branch_read(branch: Branch, now: datetime) -> BranchRead:
-    is_open, changes_at = False, None
-    if interval := branch.calendar.find_next_open_interval(now):
-        is_open = interval.start <= now
-        changes_at = interval.end if is_open else interval.start
     return BranchRead(
         **dict(branch),
         is_bookable=branch.is_bookable,
         business_date=branch.calendar.get_business_date(now),
-        is_open=is_open,
-        open_status_changes_at=changes_at,
+        is_open=branch.calendar.is_open(now),
+        open_status_changes_at=branch.calendar.find_next_status_change(now),
     )
