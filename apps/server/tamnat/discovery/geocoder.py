@@ -4,6 +4,7 @@ import csv
 import math
 import re
 from dataclasses import dataclass
+from itertools import product
 from pathlib import Path
 
 from tamnat.discovery.schemas import Area
@@ -14,7 +15,9 @@ DISTRICTS_PATH = Path(__file__).parent / "data" / "thai_districts.csv"
 MAX_SUGGESTION_COUNT = 10
 
 ADMINISTRATIVE_TERM_PATTERN = re.compile(
-    r"(?:^|(?<=[\s,]))(?:เขต|อ\.|จ\.|แถว|ย่าน)|อำเภอ|จังหวัด(?=.)|\b(?:district|province|amphoe|khet)\b"
+    r"(?:^|(?<=[\s,]))(?:เขต|อำเภอ|อ\.|แถว|ย่าน)+"
+    r"|จังหวัด|จ\."
+    r"|\b(?:district|province|amphoe|khet)\b"
 )
 
 BANGKOK = "กรุงเทพมหานคร"
@@ -27,7 +30,7 @@ ALIASES_BY_PROVINCE = {
 }
 ALIASES_BY_DISTRICT = {
     "ปทุมวัน": ["สยาม", "siam"],
-    "วัฒนา": ["ทองหล่อ", "เอกมัย", "อโศก", "thonglor", "ekkamai", "asok"],
+    "วัฒนา": ["ทองหล่อ", "เอกมัย", "อโศก", "thonglor", "ekkamai", "asok", "asoke"],
     "บางรัก": ["สีลม", "silom"],
     "พญาไท": ["อารีย์", "ari"],
     "บางละมุง": ["พัทยา", "pattaya"],
@@ -41,6 +44,8 @@ class District:
     unit_vector: list[float]
     # The names that mean exactly this district, alone or followed by its province.
     names: list[str]
+    # Also has the province first. Not ranked, as a province's name starts all of its districts'.
+    search_text: str
 
 
 def normalize_area_name(name: str) -> str:
@@ -52,7 +57,9 @@ def parse_district(row: dict[str, str]) -> District:
     district, province = row["district_th"], row["province_th"]
     province_names = [province, row["province_en"], *ALIASES_BY_PROVINCE.get(province, [])]
     names = [district, row["district_en"], *ALIASES_BY_DISTRICT.get(district, [])]
-    names += [f"{name} {province_name}" for name in names for province_name in province_names]
+    name_pairs = list(product(names, province_names))
+    names += [f"{name} {province_name}" for name, province_name in name_pairs]
+    province_first_names = [f"{province_name} {name}" for name, province_name in name_pairs]
     if district == CAPITAL_BY_PROVINCE.get(province, f"เมือง{province}"):
         names += province_names
 
@@ -61,6 +68,7 @@ def parse_district(row: dict[str, str]) -> District:
         area=area,
         unit_vector=calculate_unit_vector(lat=area.lat, lng=area.lng),
         names=[normalize_area_name(name) for name in names],
+        search_text=" ".join(map(normalize_area_name, names + province_first_names)),
     )
 
 
@@ -85,7 +93,7 @@ def search_areas(text: str) -> list[Area]:
     query = normalize_area_name(text)
     if not query:
         return []
-    matches = [district for district in DISTRICTS if any(query in name for name in district.names)]
+    matches = [district for district in DISTRICTS if query in district.search_text]
     matches.sort(key=lambda district: rank_match(district, query))
     return [district.area for district in matches[:MAX_SUGGESTION_COUNT]]
 

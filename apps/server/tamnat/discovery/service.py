@@ -43,13 +43,18 @@ async def get_shop(transaction: Transaction, store_id: UUID, origin: Origin) -> 
         for branch in catalog.branches
         if branch.active
     ]
+    active_branch_ids = {branch.id for branch in branches}
     return Shop(
         store=build_store_read(transaction, catalog.store),
         branches=sorted(branches, key=lambda branch: branch.distance_meters or 0),
         services=[
             ServiceRead.model_validate(service) for service in catalog.services if service.active
         ],
-        staff=[build_staff_read(transaction, staff) for staff in catalog.staff if staff.active],
+        staff=[
+            build_staff_read(transaction, staff)
+            for staff in catalog.staff
+            if staff.active and staff.branch_id in active_branch_ids
+        ],
         promotions=await list_running_promotions(transaction, [store_id]),
     )
 
@@ -83,13 +88,16 @@ async def compare_branches(
 async def list_favourite_cards(
     transaction: Transaction, customer_id: UUID, origin: Origin
 ) -> list[BranchCard]:
-    """Returns one card for each favourite store: its nearest branch, or else its first."""
+    """Returns one card for each favourite store: its nearest branch, preferring a bookable one."""
     rows = await transaction.session.exec(
         ACTIVE_BRANCH_QUERY.join(Favourite)
         .where(Favourite.customer_id == customer_id)
         .order_by(col(Favourite.created_at).desc(), col(Branch.created_at))
     )
+    ranked_rows = sorted(
+        rows, key=lambda row: (not row[0].is_bookable, measure_distance(origin, row[0]) or 0)
+    )
     rows_by_store_id: dict[UUID, tuple[Branch, Store]] = {}
-    for branch, store in sorted(rows, key=lambda row: measure_distance(origin, row[0]) or 0):
+    for branch, store in ranked_rows:
         rows_by_store_id.setdefault(store.id, (branch, store))
     return await build_cards(transaction, list(rows_by_store_id.values()), origin)
