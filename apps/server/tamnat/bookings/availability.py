@@ -105,7 +105,7 @@ def build_search(
         slot_length=timedelta(minutes=branch.slot_minutes),
         duration=timedelta(minutes=timing.duration_min),
         buffer=timedelta(minutes=timing.buffer_minutes),
-        earliest_start=now.replace(second=0, microsecond=0) + notice,
+        earliest_start=now + notice,
         last_date=to_bangkok_date(now) + BOOKING_WINDOW,
     )
 
@@ -155,7 +155,7 @@ async def list_day_availability(
 async def find_next_free_times(
     transaction: Transaction, branches: list[Branch]
 ) -> dict[UUID, datetime]:
-    """Returns the first free slot for any service, of each branch with one today or tomorrow."""
+    """Returns each branch's first slot today or tomorrow, for a staff member's shortest service."""
     if not branches:
         return {}
     now = transaction.now

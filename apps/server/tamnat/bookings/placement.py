@@ -48,13 +48,27 @@ async def load_day_search(
 
 
 async def find_slot_placement(
-    transaction: Transaction, query: SlotQuery, start: datetime, *, requires_grid: bool = True
+    transaction: Transaction, query: SlotQuery, start: datetime
 ) -> Placement:
     business_date = query.branch.calendar.get_business_date(start)
     search = await load_day_search(transaction, query, business_date)
-    if requires_grid and start not in search.iterate_grid(business_date):
+    if start not in search.iterate_grid(business_date):
         message = f"start {start.isoformat()} is outside the grid or the booking window"
         raise ConflictError(ErrorCode.SLOT_UNAVAILABLE, message)
+    return build_placement(query, search, business_date, start)
+
+
+async def find_reassignment(
+    transaction: Transaction, query: SlotQuery, booking: Booking
+) -> Placement:
+    """Keeps the time of `booking`, which may be in the past, off the grid or outside the hours."""
+    search = await load_day_search(transaction, query, booking.business_date)
+    return build_placement(query, search, booking.business_date, booking.start)
+
+
+def build_placement(
+    query: SlotQuery, search: SlotSearch, business_date: date, start: datetime
+) -> Placement:
     free_staff_ids = search.list_free_staff_ids(business_date, start)
     if not free_staff_ids:
         raise ConflictError(ErrorCode.SLOT_TAKEN, f"no staff is free at {start.isoformat()}")
@@ -68,7 +82,7 @@ async def find_earliest_placement(transaction: Transaction, query: SlotQuery) ->
     if start is None:
         message = f"no free time remains on business date {business_date}"
         raise ConflictError(ErrorCode.NO_FREE_TIME, message)
-    return Placement(query, business_date, start, search.list_free_staff_ids(business_date, start))
+    return build_placement(query, search, business_date, start)
 
 
 async def select_least_booked_staff(transaction: Transaction, placement: Placement) -> UUID:

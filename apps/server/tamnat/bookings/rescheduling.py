@@ -7,10 +7,11 @@ from tamnat.bookings.availability import CUSTOMER_NOTICE, OPERATOR_NOTICE, build
 from tamnat.bookings.events import emit_queue_updates
 from tamnat.bookings.models import Booking
 from tamnat.bookings.notifications import notify_customer, notify_operators
-from tamnat.bookings.placement import apply_placement, find_slot_placement
+from tamnat.bookings.placement import apply_placement, find_reassignment, find_slot_placement
 from tamnat.bookings.schemas import RescheduleRequest
 from tamnat.bookings.transitions import BookingAction, apply_action
 from tamnat.bookings.waitlist import publish_freed_time
+from tamnat.catalog.service import get_staff
 from tamnat.errors import ConflictError, ErrorCode
 from tamnat.notifications.models import NotificationKind
 from tamnat.transaction import Transaction
@@ -36,7 +37,9 @@ async def move_by_store(
     if is_time_changed or not booking.is_any_staff:
         booking.is_moved_by_store = True
     title = "ร้านเลื่อนเวลานัด" if is_time_changed else "ร้านเปลี่ยนผู้ให้บริการ"
-    await notify_customer(transaction, booking, NotificationKind.BOOKING, title)
+    staff = await get_staff(transaction, branch_id=booking.branch_id, staff_id=booking.staff_id)
+    detail = f"ผู้ให้บริการ: {staff.name}"
+    await notify_customer(transaction, booking, NotificationKind.BOOKING, title, detail)
     await notify_operators(transaction, booking, title, actor_id=operator_id)
 
 
@@ -44,14 +47,13 @@ async def change_placement(
     transaction: Transaction, booking: Booking, body: RescheduleRequest, notice: timedelta
 ) -> bool:
     """Returns False if `booking` already satisfies `body`."""
-    is_time_changed = body.start != booking.start
     query = await build_move_query(transaction, booking, body.staff_id, notice)
-    # An unchanged time may be in the past, or a walk-in's time off the grid.
-    placement = await find_slot_placement(
-        transaction, query, body.start, requires_grid=is_time_changed
-    )
-    if not is_time_changed and booking.staff_id in placement.free_staff_ids:
-        return False
+    if body.start == booking.start:
+        placement = await find_reassignment(transaction, query, booking)
+        if booking.staff_id in placement.free_staff_ids:
+            return False
+    else:
+        placement = await find_slot_placement(transaction, query, body.start)
     if booking.queue_no is not None and placement.business_date != booking.business_date:
         message = f"a checked-in booking must stay on business date {booking.business_date}"
         raise ConflictError(ErrorCode.QUEUE_DATE_FIXED, message)

@@ -92,12 +92,13 @@ class SlotSearch:
     def find_earliest_start(self, business_date: date) -> datetime | None:
         """Ignores the grid. A free period begins only at an opening or when a busy one ends."""
         open_intervals = self.opening_calendar.list_open_intervals(business_date)
-        candidates = {self.earliest_start, *(interval.start for interval in open_intervals)}
+        earliest_minute = self.earliest_start.replace(second=0, microsecond=0)
+        candidates = {earliest_minute, *(interval.start for interval in open_intervals)}
         for staff in self.staff_calendars:
             candidates.update(interval.end for interval in (*staff.bookings, *staff.time_off))
         for start in sorted(candidates):
             if (
-                start >= self.earliest_start
+                start >= earliest_minute
                 and self.is_within_hours(open_intervals, start)
                 and self.list_free_staff_ids(business_date, start)
             ):

@@ -2,9 +2,13 @@ from datetime import date
 from uuid import UUID
 
 from tamnat.bookings.availability import OPERATOR_NOTICE, SlotQuery, load_branch_service
-from tamnat.bookings.creation import build_booking, find_booking_id_by_request
+from tamnat.bookings.creation import (
+    build_booking,
+    check_customer_limits,
+    find_booking_id_by_request,
+)
 from tamnat.bookings.events import emit_queue_updates
-from tamnat.bookings.models import BookingSource
+from tamnat.bookings.models import BookingSource, BookingStatus
 from tamnat.bookings.notifications import notify_customer, notify_operators
 from tamnat.bookings.payments import NEW_BOOKING_TITLE
 from tamnat.bookings.placement import apply_placement, find_earliest_placement, find_slot_placement
@@ -58,8 +62,10 @@ async def create_operator_booking(
     if earlier_id := await find_booking_id_by_request(transaction, operator_id, body.request_id):
         return earlier_id
     if body.customer_id is not None:
-        customer = await lock_customer(transaction, CustomerKey(branch.store_id, body.customer_id))
+        key = CustomerKey(branch.store_id, body.customer_id)
+        customer = await lock_customer(transaction, key)
         customer.last_active_at = transaction.now
+        await check_customer_limits(transaction, key, BookingStatus.CONFIRMED)
 
     query = SlotQuery.from_service(branch, service, body.staff_id, OPERATOR_NOTICE)
     if body.start is None:
