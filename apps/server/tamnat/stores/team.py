@@ -59,8 +59,11 @@ async def list_valid_invitations(transaction: Transaction, store_id: UUID) -> li
     return list(await transaction.session.exec(statement))
 
 
-async def create_invitation(transaction: Transaction, store_id: UUID) -> Invitation:
+async def check_invitation_limit(transaction: Transaction, store_id: UUID) -> None:
     check_catalog_size("invitations", len(await list_valid_invitations(transaction, store_id)))
+
+
+def create_invitation(transaction: Transaction, store_id: UUID) -> Invitation:
     invitation = Invitation(
         store_id=store_id, code=generate_code(), expires_at=transaction.now + INVITATION_LIFETIME
     )
