@@ -6,6 +6,7 @@ from fastapi import APIRouter, Form, UploadFile
 from fastapi.responses import FileResponse
 
 from tamnat.accounts.dependencies import BearerToken
+from tamnat.accounts.models import User
 from tamnat.accounts.sessions import authenticate_token
 from tamnat.context import Context
 from tamnat.errors import NotFoundError
@@ -44,6 +45,9 @@ async def upload_media(
         purpose=MediaPurpose(purpose),
     )
     async with begin_transaction(context) as transaction:
+        # The first check only spares the conversion: simultaneous uploads all pass it.
+        await transaction.lock_row(User, uploader.id)
+        await uploads.check_upload_rate(transaction, uploader.id)
         return await service.save_media(
             transaction, new_file, uploader_id=uploader.id, purpose=MediaPurpose(purpose)
         )
