@@ -31,7 +31,10 @@ async def is_database_seeded(context: AppContext) -> bool:
 
 
 async def seed_database(context: AppContext) -> None:
-    """Uses one transaction, so that an interrupted run stores no rows."""
+    """Uses one transaction, so that an interrupted run stores no rows.
+
+    History is built by setting `transaction.now`, which is where services read the time.
+    """
     definitions = load_store_definitions()
     async with begin_transaction(context) as transaction:
         timeline = Timeline(transaction.now)
