@@ -5,7 +5,15 @@ from pydantic import AfterValidator, EmailStr
 
 from tamnat.schemas import ApiModel, CleanText, Code, MobileNumber, Name, Token
 
-EmailAddress = Annotated[EmailStr, CleanText, AfterValidator(str.lower)]
+
+def parse_email_address(email: str) -> str:
+    # A mail header decodes "=?...?=" (RFC 2047), which would change the recipient.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email.lower()
+
+
+EmailAddress = Annotated[EmailStr, CleanText, AfterValidator(parse_email_address)]
 
 
 class UserRead(ApiModel):

@@ -5,6 +5,7 @@ import pytest
 from sqlmodel import select
 
 from tamnat.accounts.models import EmailCode
+from tamnat.errors import ErrorCode, UpstreamError
 from tamnat.transaction import begin_transaction
 from tests.helpers import get_error
 
@@ -45,6 +46,12 @@ async def test_address_ignores_case_and_spaces(anonymous_client, code):
     response = await submit_code(anonymous_client, code, " Mali@Example.com ")
 
     assert response.json()["user"]["email"] == EMAIL
+
+
+async def test_address_with_mime_encoded_word_is_refused(anonymous_client):
+    response = await request_code(anonymous_client, "=?utf-8?q?mali?=@example.com")
+
+    assert get_error(response) == (422, "validation_failed")
 
 
 async def test_code_accepts_thai_digits(anonymous_client, code):
@@ -101,3 +108,16 @@ async def test_sixty_first_code_from_one_ip_address_is_refused(anonymous_client)
     await asyncio.gather(*(request_code(anonymous_client, email) for email in emails))
 
     assert get_error(await request_code(anonymous_client)) == (429, "code_rate_limited")
+
+
+async def test_unsent_code_that_was_guessed_at_counts_toward_limit(
+    anonymous_client, context, monkeypatch
+):
+    async def fail_after_guess(**_mail):
+        await submit_code(anonymous_client, "wrong")
+        raise UpstreamError(ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed")
+
+    monkeypatch.setattr(context.mailer, "send_mail", fail_after_guess)
+    await request_code(anonymous_client)
+
+    assert get_error(await request_code(anonymous_client)) == (429, "code_resend_too_soon")

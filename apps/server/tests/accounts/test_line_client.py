@@ -138,3 +138,13 @@ async def test_deauthorization_uses_token_of_users_channel(line_client, line_api
     assert line_api.get_form(CHANNEL_TOKEN_PATH)["client_secret"] == "liff-secret"
     assert request.headers["Authorization"] == "Bearer channel-token"
     assert json.loads(request.content) == {"userAccessToken": "user-token"}
+
+
+@pytest.mark.parametrize("status_code", [200, 400])
+async def test_reply_that_is_not_json_is_retryable(line_client, line_api, status_code):
+    line_api.responses_by_path[TOKEN_PATH] = httpx.Response(status_code, html="<h1>Error</h1>")
+
+    with pytest.raises(AppError) as error_info:
+        await line_client.exchange_code(code="c", code_verifier="v", nonce="n")
+
+    assert error_info.value.code == "line_unavailable"

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
@@ -34,3 +35,14 @@ async def test_sign_out_closes_socket(customer_client, connect_socket):
 async def test_socket_with_invalid_token_is_refused(connect_socket):
     with pytest.raises(SocketConnectionError):
         await connect_socket("invalid")
+
+
+async def test_socket_leaves_its_rooms_although_unregistering_fails(
+    customer_client, connect_socket, context, monkeypatch
+):
+    socket_id = (await connect_socket(customer_client.token)).get_sid()
+    monkeypatch.setattr("tamnat.sockets.unregister_socket", AsyncMock(side_effect=OSError))
+
+    await customer_client.delete("/auth/session")
+
+    assert context.socket_server.rooms(socket_id) == []
