@@ -8,6 +8,7 @@ from tamnat.media.schemas import ImageRead
 from tamnat.schemas import ApiModel, Baht, Instant, IsoWeekday, Name
 from tamnat.stores.models import Role
 from tamnat.stores.schemas import BranchRead, PhotoKeys, StoreRead
+from tamnat.stores.service import MAX_CATALOG_SIZE
 
 MAX_DURATION_MINUTES = 12 * 60
 MAX_BUFFER_MINUTES = 2 * 60
@@ -21,7 +22,10 @@ class ServiceWrite(ApiModel):
     buffer_minutes: int = Field(default=0, ge=0, le=MAX_BUFFER_MINUTES)
     active: bool = True
     staff_ids: list[UUID] | None = Field(
-        default=None, exclude=True, description="Who performs it; null changes nobody."
+        default=None,
+        max_length=MAX_CATALOG_SIZE,
+        exclude=True,
+        description="Who performs it; null changes nobody.",
     )
 
 

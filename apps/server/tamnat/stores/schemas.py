@@ -62,7 +62,9 @@ class BranchWrite(ApiModel):
     phone: PhoneNumber
     lat: Latitude
     lng: Longitude
-    hours: Annotated[list[DayHours], Field(min_length=1), AfterValidator(validate_week)]
+    hours: Annotated[
+        list[DayHours], Field(min_length=1, max_length=7), AfterValidator(validate_week)
+    ]
     slot_minutes: int = Field(ge=5, le=240)
     active: bool = True
 
