@@ -5,14 +5,14 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from tamnat.bookings import notifications as booking_notifications
-from tamnat.bookings.access import lock_booking
+from tamnat.bookings.cancellation import expire_hold
+from tamnat.bookings.deadlines import is_hold_valid
 from tamnat.bookings.models import Booking, BookingStatus, CancellationCause
 from tamnat.bookings.payments import confirm_hold
-from tamnat.bookings.transitions import BookingAction, is_action_allowed
 from tamnat.errors import ConflictError, ErrorCode, NotFoundError
 from tamnat.notifications.models import NotificationKind
 from tamnat.stores.access import forbid_self_service, list_operator_ids
-from tamnat.stores.customers import CustomerKey
+from tamnat.stores.customers import CustomerKey, lock_customer
 from tamnat.stores.models import StaffRole
 from tamnat.stores.schemas import StoreEvent
 from tamnat.transaction import Transaction
@@ -29,10 +29,8 @@ async def get_topup(transaction: Transaction, store_id: UUID, topup_id: int) -> 
 
 async def approve_topup(transaction: Transaction, operator: StaffRole, entry: WalletEntry) -> None:
     forbid_self_service(operator, entry.customer_id)
-    # The approval may confirm a hold, whose locks come before the wallet's.
-    hold = await find_latest_booking(transaction, entry, BookingStatus.PENDING_DEPOSIT)
-    if hold:
-        await lock_booking(transaction, hold)
+    # The approval may confirm a hold, whose lock comes before the wallet's.
+    hold = await lock_hold(transaction, CustomerKey(entry.store_id, entry.customer_id))
     wallet = await lock_topup(transaction, entry)
     if entry.status == WalletEntryStatus.APPROVED:
         return
@@ -40,11 +38,11 @@ async def approve_topup(transaction: Transaction, operator: StaffRole, entry: Wa
     await record_decision(transaction, operator, entry, WalletEntryStatus.APPROVED)
     await settle_entry(transaction, wallet, entry)
     if hold is None:
-        await offer_expired_hold(transaction, entry)
-    elif (
-        is_action_allowed(hold, BookingAction.PAY_DEPOSIT, transaction.now)
-        and wallet.balance_satang >= hold.deposit_satang
-    ):
+        await offer_expired_hold(transaction, await find_latest_booking(transaction, entry))
+    elif not is_hold_valid(hold, transaction.now):
+        await expire_hold(transaction, hold)
+        await offer_expired_hold(transaction, hold)
+    elif wallet.balance_satang >= hold.deposit_satang:
         await confirm_hold(transaction, wallet, hold)
 
 
@@ -82,23 +80,28 @@ async def emit_topups_update(transaction: Transaction, store_id: UUID) -> None:
     transaction.emit_to_users(operator_ids, "topups:update", StoreEvent(store_id=store_id))
 
 
-async def find_latest_booking(
-    transaction: Transaction, entry: WalletEntry, status: BookingStatus | None = None
-) -> Booking | None:
+async def lock_hold(transaction: Transaction, key: CustomerKey) -> Booking | None:
+    """The customer's lock waits for a hold that is being created.
+
+    The branch's lock is not needed, because a hold already occupies its slot.
+    """
+    await lock_customer(transaction, key)
+    statement = select(Booking).filter_by(**key._asdict(), status=BookingStatus.PENDING_DEPOSIT)
+    return (await transaction.session.exec(statement.with_for_update(key_share=True))).first()
+
+
+async def find_latest_booking(transaction: Transaction, entry: WalletEntry) -> Booking | None:
     statement = (
         select(Booking)
         .where(Booking.store_id == entry.store_id, Booking.customer_id == entry.customer_id)
         .order_by(col(Booking.created_at).desc())
         .limit(1)
     )
-    if status is not None:
-        statement = statement.where(Booking.status == status)
     return (await transaction.session.exec(statement)).first()
 
 
-async def offer_expired_hold(transaction: Transaction, entry: WalletEntry) -> None:
-    """Invites the customer to book again, if their latest booking lapsed for want of this money."""
-    booking = await find_latest_booking(transaction, entry)
+async def offer_expired_hold(transaction: Transaction, booking: Booking | None) -> None:
+    """Invites the customer to book again, if `booking` is an expired hold that has not started."""
     if (
         booking is not None
         and booking.cancellation_cause == CancellationCause.HOLD_EXPIRED
