@@ -5,15 +5,16 @@ from tamnat.loyalty.rules import calculate_discount_satang
 
 
 def calculate_bill(booking: Booking, voucher: Voucher | None, final_price_satang: int) -> Bill:
-    """A deposit that a no-show forfeited counts again; a prepayment that it refunded does not."""
+    """A deposit that a no-show forfeited counts again; whatever it refunded does not."""
     discount_satang = calculate_discount_satang(voucher, final_price_satang)
     paid_satang = final_price_satang - discount_satang
+    deposit_satang = min(booking.paid_deposit_satang, booking.held_satang)
     return Bill(
         final_price_satang=final_price_satang,
         discount_satang=discount_satang,
         paid_satang=paid_satang,
-        deposit_satang=booking.paid_deposit_satang,
-        prepaid_satang=booking.held_satang - booking.paid_deposit_satang,
+        deposit_satang=deposit_satang,
+        prepaid_satang=booking.held_satang - deposit_satang,
         due_satang=max(paid_satang - booking.held_satang, 0),
         overpaid_satang=max(booking.held_satang - paid_satang, 0),
     )

@@ -27,11 +27,12 @@ from tamnat.wallet.service import check_expected_amount, get_balance_satang, loc
 async def find_checkout_voucher(
     transaction: Transaction, booking: Booking, code: str | None
 ) -> Voucher | None:
-    if not code:
-        voucher_id = booking.voucher_id
-        return await transaction.session.get(Voucher, voucher_id) if voucher_id else None
-    if booking.voucher_id or booking.customer_key is None:
-        message = "voucherCode can't be applied to a guest's booking or one that has a voucher"
+    voucher_id = booking.voucher_id
+    booked_voucher = await transaction.session.get(Voucher, voucher_id) if voucher_id else None
+    if not code or (booked_voucher and booked_voucher.code == code):
+        return booked_voucher
+    if booked_voucher or booking.customer_key is None:
+        message = "voucherCode can't be applied to a guest's booking or one with another voucher"
         raise ConflictError(ErrorCode.VOUCHER_NOT_APPLICABLE, message)
     return await get_discount_voucher(transaction, booking.customer_key, code)
 
@@ -101,12 +102,13 @@ async def complete_booking(
     quote = await build_quote(transaction, store, booking, voucher, body.final_price_satang)
     check_payment(booking, quote, body)
 
+    is_price_changed = quote.final_price_satang != booking.price_satang
     receipt = Receipt(
         **dict(quote),
         booking_id=booking.id,
         request_id=body.request_id,
         operator_id=access.operator.user_id,
-        price_reason=body.price_reason,
+        price_reason=body.price_reason if is_price_changed else None,
         wallet_satang=body.wallet_satang,
         counter_satang=body.counter_satang,
         counter_method=body.counter_method if body.counter_satang else None,

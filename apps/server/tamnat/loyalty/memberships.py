@@ -79,6 +79,7 @@ async def record_spend(
     transaction: Transaction, store: Store, membership: Membership, paid_satang: int
 ) -> None:
     membership.lifetime_spend_satang += paid_satang
+    emit_loyalty_update(transaction, CustomerKey(store.id, membership.customer_id))
     await update_level(transaction, store, membership)
 
 
