@@ -45,7 +45,7 @@ CUSTOMER_QUERY: Any = (
 
 def split_search_terms(query: str) -> list[str]:
     """A phone number is one term, however it is spaced; a name may start with an honorific."""
-    number = remove_separators(query)
+    number = re.sub(r"[()]", "", remove_separators(query))
     if re.fullmatch(r"\+?[0-9]+", number):
         return [re.sub(r"^\+660?", "0", number)]
     return normalize_search_text(query).removeprefix("คุณ").split()

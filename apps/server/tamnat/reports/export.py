@@ -9,7 +9,7 @@ from sqlalchemy import func
 from sqlmodel import col
 
 from tamnat.bookings import views as booking_views
-from tamnat.bookings.models import Booking, BookingStatus, CounterMethod, Receipt
+from tamnat.bookings.models import Booking, BookingStatus, CancellationCause, CounterMethod, Receipt
 from tamnat.media.service import NewFile
 from tamnat.money import SATANG_PER_BAHT
 from tamnat.phone import format_national_number
@@ -43,6 +43,8 @@ BOOKING_STATUS_LABELS = {
     BookingStatus.CANCELLED: "ยกเลิกแล้ว",
     BookingStatus.NO_SHOW: "ไม่มาตามนัด",
 }
+# The overview does not count an expired hold as a cancellation.
+EXPIRED_HOLD_LABEL = "หมดเวลาจ่ายมัดจำ"
 COUNTER_METHOD_LABELS = {
     CounterMethod.CASH: "เงินสด",
     CounterMethod.TRANSFER: "โอน",
@@ -87,6 +89,7 @@ def build_booking_row(
     receipt: Receipt | None,
 ) -> list[Cell]:
     phone = user_phone or booking.guest_phone
+    is_expired_hold = booking.cancellation_cause == CancellationCause.HOLD_EXPIRED
     return [
         booking.business_date,
         booking.start,
@@ -96,7 +99,7 @@ def build_booking_row(
         format_national_number(phone) if phone else None,
         booking.service_name,
         staff_name,
-        BOOKING_STATUS_LABELS[booking.status],
+        EXPIRED_HOLD_LABEL if is_expired_hold else BOOKING_STATUS_LABELS[booking.status],
         convert_to_baht(booking.price_satang),
         convert_to_baht(booking.forfeited_satang),
         *(build_receipt_cells(receipt) if receipt else []),
