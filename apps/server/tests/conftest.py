@@ -13,7 +13,7 @@ from tamnat.app import create_app
 from tests.factories import Factory
 from tests.helpers import ApiClient, SocketClient, parse_time, wait_until
 
-pytest_plugins = ["tests.fixtures"]
+pytest_plugins = ["tests.fixtures", "tests.money_fixtures"]
 
 
 @pytest.fixture(scope="session")

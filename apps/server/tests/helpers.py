@@ -7,6 +7,7 @@ import httpx
 import socketio
 from PIL import Image
 from pydantic_core import to_jsonable_python
+from sqlalchemy import text
 
 from tamnat.clock import BANGKOK
 
@@ -30,6 +31,18 @@ async def wait_until(predicate):
     async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
         while not predicate():  # noqa: ASYNC110 (the predicate has no event to wait on)
             await asyncio.sleep(0.005)
+
+
+async def wait_for_blocked_query(engine):
+    """Returns once a query in the database of `engine` is waiting for a lock."""
+    statement = text(
+        "SELECT pid FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS), engine.connect() as connection:
+        while not await connection.scalar(statement):
+            # pg_stat_activity is constant within a transaction.
+            await connection.rollback()
 
 
 def encode_image(image_format="JPEG", size=(60, 40), color="red", **options):
