@@ -44,7 +44,11 @@ async def cancel_by_store(
     apply_action(booking, BookingAction.CANCEL_BY_STORE, transaction.now)
     booking.cancellation_cause = CancellationCause.STORE
     booking.cancellation_reason = reason
-    await release_booking(transaction, booking, forfeit_satang=0, operator_id=operator_id)
+    # A deleted customer's no-show has no wallet to refund, so its deposit stays forfeited.
+    forfeit_satang = 0 if booking.customer_key else booking.held_satang
+    await release_booking(
+        transaction, booking, forfeit_satang=forfeit_satang, operator_id=operator_id
+    )
     title = "ร้านยกเลิกการจอง"
     await notify_customer(transaction, booking, NotificationKind.BOOKING, title, f"เหตุผล: {reason}")
     await notify_operators(transaction, booking, title, actor_id=operator_id)

@@ -95,12 +95,12 @@ async def complete_booking(
     if earlier_receipt and earlier_receipt.request_id == body.request_id:
         return
     apply_action(booking, BookingAction.COMPLETE, transaction.now)
-    booking.forfeited_satang = 0
 
     store = await get_store(transaction, booking.store_id)
     voucher = await find_checkout_voucher(transaction, booking, body.voucher_code)
     quote = await build_quote(transaction, store, booking, voucher, body.final_price_satang)
     check_payment(booking, quote, body)
+    booking.forfeited_satang = booking.held_satang - quote.deposit_satang - quote.prepaid_satang
 
     is_price_changed = quote.final_price_satang != booking.price_satang
     receipt = Receipt(
