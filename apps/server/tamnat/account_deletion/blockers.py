@@ -15,13 +15,14 @@ from tamnat.wallet.models import Wallet, WalletEntry, WalletEntryStatus
 
 # For each kind: its model, the condition under which a row blocks, and the row's amount.
 OBLIGATIONS: dict[BlockerKind, tuple[Any, Any, Any]] = {
-    BlockerKind.BALANCE: (Wallet, Wallet.balance_satang > 0, Wallet.balance_satang),
     BlockerKind.PENDING_TOPUP: (
         WalletEntry,
         WalletEntry.status == WalletEntryStatus.PENDING,
         WalletEntry.transferred_satang,
     ),
     BlockerKind.ACTIVE_BOOKING: (Booking, IS_ACTIVE, literal(0)),
+    # Read last, because a simultaneous approval or refund turns the kinds above into a balance.
+    BlockerKind.BALANCE: (Wallet, Wallet.balance_satang > 0, Wallet.balance_satang),
 }
 
 

@@ -2,14 +2,15 @@
 
 from uuid import UUID
 
-from sqlmodel import col, delete, or_, select
+from sqlmodel import col, delete, or_, select, update
 
 from tamnat.account_deletion.blockers import list_account_blockers, require_no_blockers
+from tamnat.account_deletion.redaction import redact_free_text
 from tamnat.accounts.line_sign_in import verify_credentials
 from tamnat.accounts.models import AuthSession, EmailCode, User
 from tamnat.accounts.schemas import LineCredentials
 from tamnat.accounts.sessions import authenticate_token, revoke_sessions
-from tamnat.bookings.models import WaitlistEntry
+from tamnat.bookings.models import Booking, BookingStatus, WaitlistEntry
 from tamnat.chat.models import Conversation, Message
 from tamnat.context import AppContext
 from tamnat.errors import ErrorCode, ForbiddenError, InvalidInputError
@@ -63,23 +64,37 @@ async def deauthorize_line(
     await context.line_client.deauthorize_user(identity)
 
 
+async def lock_account(transaction: Transaction, user_id: UUID) -> User:
+    """`FOR UPDATE` waits for every transaction that has inserted a row referring to the user."""
+    session = transaction.session
+    await session.exec(select(StoreCustomer).filter_by(customer_id=user_id).with_for_update())
+    return await session.get_one(User, user_id, with_for_update=True)
+
+
 async def delete_personal_data(transaction: Transaction, user_id: UUID) -> None:
     session = transaction.session
-    for model, column_name in PERSONAL_COLUMNS:
-        await session.exec(delete(model).filter_by(**{column_name: user_id}))
-    # Deleting the store customer rows waited for any booking or top-up in progress.
+    user = await lock_account(transaction, user_id)
     await check_blockers(transaction, user_id)
 
+    for model, column_name in PERSONAL_COLUMNS:
+        await session.exec(delete(model).filter_by(**{column_name: user_id}))
     file_keys = await list_personal_file_keys(transaction, user_id)
     await session.exec(delete(Conversation).filter_by(customer_id=user_id))
     await delete_media(transaction, file_keys)
     await revoke_sessions(transaction, col(AuthSession.user_id) == user_id)
-
-    user = await transaction.lock_row(User, user_id)
     await session.exec(delete(EmailCode).filter_by(email=user.email))
+
+    await detach_no_shows(transaction, user_id)
+    await redact_free_text(transaction, user)
     user.auth_subject = user.line_id = user.email = user.name = user.phone = None
     user.search_text = ""
     user.deleted_at = transaction.now
+
+
+async def detach_no_shows(transaction: Transaction, user_id: UUID) -> None:
+    """A store can still complete or cancel a no-show. As a guest's, it then credits no account."""
+    statement = update(Booking).filter_by(customer_id=user_id, status=BookingStatus.NO_SHOW)
+    await transaction.session.exec(statement.values(customer_id=None))
 
 
 async def list_personal_file_keys(transaction: Transaction, user_id: UUID) -> list[UUID]:
