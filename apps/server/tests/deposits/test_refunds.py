@@ -163,3 +163,16 @@ async def test_bill_omits_deposit_refunded_at_no_show_of_moved_booking(
     quote = await quote_checkout(owner_client, moved_booking)
 
     assert select_fields(quote, "depositSatang", "prepaidSatang", "dueSatang") == (0, 0, 50_000)
+
+
+async def test_completing_no_show_of_deleted_customer_keeps_excess_deposit_forfeited(
+    account, owner_client, deposit_booking, mark_no_show
+):
+    await mark_no_show(deposit_booking)
+    await account.request_payout(90_000, 90_000)
+    await account.client.post_json("/me/deletion")
+
+    receipt = await complete_booking(owner_client, deposit_booking, finalPriceSatang=6000)
+
+    assert select_fields(receipt, "depositSatang", "overpaidSatang") == (6000, 0)
+    assert (await reload_booking(owner_client, deposit_booking))["forfeitedSatang"] == 4000
