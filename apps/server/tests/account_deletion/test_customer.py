@@ -1,5 +1,4 @@
 import pytest
-from tests.money_helpers import serve_booking
 
 from tests.account_deletion.helpers import (
     list_stored_variants,
@@ -7,6 +6,7 @@ from tests.account_deletion.helpers import (
 )
 from tests.chat.helpers import open_chat
 from tests.helpers import TEST_DATE, encode_image, get_error, wait_until
+from tests.money_helpers import serve_booking
 
 
 @pytest.fixture

@@ -1,4 +1,5 @@
 import pytest
+
 from tests.money_helpers import complete_booking, perform_action
 
 

@@ -1,9 +1,8 @@
-from tests.money_helpers import save_payment_settings, serve_booking
-
 from tests.account_deletion.helpers import close_store, list_stored_variants, list_tables_containing
 from tests.chat.helpers import open_chat
 from tests.factories import update_branch, update_staff
 from tests.helpers import encode_image
+from tests.money_helpers import save_payment_settings, serve_booking
 
 PROFILE = {"name": "สมศรี ใจดี", "phone": "0834567890"}
 

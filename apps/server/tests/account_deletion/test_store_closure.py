@@ -1,10 +1,9 @@
-from tests.money_helpers import serve_booking
-
 from dev.context import run_all_jobs
 from tests.account_deletion.helpers import close_store, list_stored_variants
 from tests.chat.helpers import open_chat
 from tests.factories import build_hours, update_branch, update_staff
 from tests.helpers import TEST_DATE, encode_image, get_error, parse_time
+from tests.money_helpers import serve_booking
 
 
 async def test_staff_cannot_close_store(staff_client, store):

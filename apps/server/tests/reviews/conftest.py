@@ -1,4 +1,5 @@
 import pytest
+
 from tests.money_helpers import serve_booking
 
 
