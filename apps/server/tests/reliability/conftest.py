@@ -16,13 +16,13 @@ from tests.reliability.dataset import create_dataset
 from tests.reliability.processes import ServerProcess
 
 
-@pytest.fixture(scope="package")
+@pytest.fixture(scope="session")
 def server_database_url():
     with create_temporary_database() as url:
         yield url
 
 
-@pytest.fixture(scope="package")
+@pytest.fixture(scope="session")
 def database(server_database_url):
     with psycopg.connect(
         server_database_url, autocommit=True, application_name="tests"
@@ -30,19 +30,19 @@ def database(server_database_url):
         yield connection
 
 
-@pytest.fixture(scope="package")
+@pytest.fixture(scope="session")
 async def smtp_server():
     async with mocks.MockSmtpServer() as server:
         yield server
 
 
-@pytest.fixture(scope="package")
+@pytest.fixture(scope="session")
 async def line_server():
     async with mocks.MockLineServer() as server:
         yield server
 
 
-@pytest.fixture(scope="package")
+@pytest.fixture(scope="session")
 def settings(server_database_url, smtp_server, line_server, tmp_path_factory):
     return {
         "DATABASE_URL": server_database_url,
@@ -62,7 +62,7 @@ def settings(server_database_url, smtp_server, line_server, tmp_path_factory):
     }
 
 
-@pytest.fixture(scope="package")
+@pytest.fixture(scope="session")
 async def server(settings, tmp_path_factory):
     async with ServerProcess(tmp_path_factory.mktemp("server"), settings) as process:
         yield process
