@@ -1,0 +1,6 @@
+export * from './Field';
+export * from './FormBody';
+export * from './SelectField';
+export * from './SwitchField';
+export * from './TextField';
+export * from './useZodForm';

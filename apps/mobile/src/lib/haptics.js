@@ -1,0 +1,3 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+
+export const playSuccessHaptic = () => notificationAsync(NotificationFeedbackType.Success);
