@@ -1,0 +1,35 @@
+import { onlineManager } from '@tanstack/react-query';
+
+/** Starts the phone's or the browser's Bugsnag client, and returns the `crashReporter` adapter. */
+export function startBugsnag(bugsnag, options) {
+  let userId;
+
+  /** Leaves the error's class and stack, and the user's id. Messages can quote users' text. */
+  function sanitizeEvent(event) {
+    for (const error of event.errors) {
+      error.errorMessage = '';
+    }
+    event.setUser(userId);
+    event.context = undefined;
+    event.request = {};
+    event.device.id = undefined;
+    event.clearMetadata('unhandledRejection handler');
+    // Returning false discards the report, which Bugsnag would otherwise queue on disk.
+    return onlineManager.isOnline();
+  }
+
+  bugsnag.start({
+    ...options,
+    autoTrackSessions: false,
+    enabledBreadcrumbTypes: [],
+    logger: null,
+    onError: sanitizeEvent,
+  });
+
+  return {
+    setUserId(newUserId) {
+      userId = newUserId;
+    },
+    reportError: (error) => bugsnag.notify(error),
+  };
+}

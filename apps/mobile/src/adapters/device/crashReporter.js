@@ -1,0 +1,5 @@
+import Bugsnag from '@bugsnag/expo';
+
+import { startBugsnag } from '../bugsnag';
+
+export const startCrashReporter = (apiKey) => startBugsnag(Bugsnag, { apiKey });

@@ -1,0 +1,27 @@
+/** @import { Mutation, Query, Schemas } from './queries' */
+import { client } from './client';
+import { useApiMutation, useApiQuery } from './queries';
+import { setUser } from '../state/session';
+
+/** @returns {Mutation<Schemas['EmailCodeCreate']>} */
+export const useSendEmailCodeMutation = () =>
+  useApiMutation((body) => client.post('/auth/email/codes', body));
+
+/** @returns {Promise<Schemas['SessionRead']>} */
+export const createEmailSession = (credentials) => client.post('/auth/email/sessions', credentials);
+
+/** @returns {Promise<Schemas['LineAuthorizationRead']>} */
+export const startLineAuthorization = (body) => client.post('/auth/line/authorizations', body);
+
+/** @returns {Promise<Schemas['SessionRead']>} */
+export const createLineSession = (credentials) => client.post('/auth/line/sessions', credentials);
+
+export const revokeSession = () => client.delete('/auth/session');
+
+/** @returns {Query<Schemas['UserRead']>} */
+export const useProfileQuery = () => useApiQuery('/me');
+
+/** @returns {Mutation<Schemas['ProfileWrite'], Schemas['UserRead']>} */
+export function useUpdateProfileMutation() {
+  return useApiMutation((body) => client.put('/me', body), [], { onSuccess: setUser });
+}

@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { useAdapters } from '../adapters/context';
+import { showToast } from '../state/toast';
+import { colors, spacing } from '../theme';
+
+export function QrCode({ value, label, size, svgRef }) {
+  return (
+    <View accessible role="img" aria-label={label}>
+      <QRCode
+        value={value}
+        size={size}
+        quietZone={spacing.md}
+        color={colors.heading}
+        backgroundColor={colors.surface}
+        getRef={svgRef}
+      />
+    </View>
+  );
+}
+
+/** Returns the `svgRef` for a `QrCode`, and a mutation that saves that code as a picture. */
+export function useQrCodeSaving(fileName) {
+  const { files } = useAdapters();
+  const svgRef = useRef(null);
+  const saving = useMutation({
+    async mutationFn() {
+      const base64 = await new Promise((resolve) => svgRef.current.toDataURL(resolve));
+      // iOS wraps the text in lines.
+      return files.saveImage({ base64: base64.replace(/\s/g, ''), fileName });
+    },
+    onSuccess: (isSaved) => isSaved && showToast('บันทึกรูป QR ลงในเครื่องแล้ว'),
+  });
+  return [svgRef, saving];
+}
