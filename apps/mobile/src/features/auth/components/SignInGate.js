@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { Button, Screen, Stack } from '../../../components/ui';
+import { useUser } from '../../../state/session';
+import { useSignOutMutation } from '../useSignOutMutation';
+import { FormIntro } from './FormIntro';
+import { ProfileForm } from './ProfileForm';
+import { SignInOptions } from './SignInOptions';
+
+function ProfileSetup({ user }) {
+  const signOut = useSignOutMutation();
+  const intro = (
+    <FormIntro
+      icon="account-heart-outline"
+      title="ยินดีต้อนรับ"
+      message="อีกขั้นเดียว ให้ร้านเรียกคุณว่าอะไรดี"
+    />
+  );
+  return (
+    <Screen header={<Stack padding="md" />}>
+      <ProfileForm user={user} submitLabel="เริ่มใช้งาน" header={intro}>
+        <Button
+          variant="text"
+          label="ใช้บัญชีอื่น"
+          isLoading={signOut.isPending}
+          onPress={signOut.mutate}
+        />
+      </ProfileForm>
+    </Screen>
+  );
+}
+
+/** Shows sign-in and the profile form in place of `children`, so the user continues from there. */
+export function SignInGate({ allowsGuest = false, children }) {
+  const user = useUser();
+  const isFocused = useIsFocused();
+  // A guest's screens stay mounted while sign-in proceeds on a screen above them.
+  if (user?.isProfileComplete || (allowsGuest && (user === null || !isFocused))) {
+    return children;
+  }
+  return user ? <ProfileSetup user={user} /> : <SignInOptions />;
+}

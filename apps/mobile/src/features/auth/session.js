@@ -1,0 +1,56 @@
+import { create } from 'zustand';
+
+import { createLineSession } from '../../api/accounts';
+import { resolveApiUrl, setClientToken } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
+import { closeSocket, openSocket } from '../../realtime/socket';
+import { setUser, useSessionStore } from '../../state/session';
+import { hideToast } from '../../state/toast';
+import { clearUserData, loadUserData } from '../../state/userData';
+
+export const useSignOutCount = create(() => 0);
+
+function activateSession(adapters, { token, user }) {
+  setClientToken(token);
+  openSocket({ url: resolveApiUrl('/'), token });
+  adapters.crashReporter.setUserId(user.id);
+  setUser(user);
+}
+
+export async function startSession(adapters, session) {
+  await adapters.tokenStorage.setToken(session.token);
+  activateSession(adapters, session);
+}
+
+export async function signInWithLine(adapters) {
+  const credentials = await adapters.lineSignIn.getCredentials();
+  if (credentials) {
+    await startSession(adapters, await createLineSession(credentials));
+  }
+}
+
+/** Removes every trace of the user from the phone. It does not revoke the token on the server. */
+export async function endSession(adapters) {
+  closeSocket();
+  setClientToken(undefined);
+  adapters.crashReporter.setUserId(undefined);
+  hideToast();
+  queryClient.clear();
+  useSignOutCount.setState((count) => count + 1);
+  await Promise.all([
+    clearUserData(),
+    adapters.tokenStorage.deleteToken(),
+    adapters.localReminders.replaceReminders([]),
+  ]);
+}
+
+export async function restoreSession(adapters) {
+  const [token] = await Promise.all([adapters.tokenStorage.getToken(), loadUserData()]);
+  const { user } = useSessionStore.getState();
+  if (token && user) {
+    activateSession(adapters, { token, user });
+  } else if (token || user) {
+    // The iOS keychain outlives an uninstall, so one can exist without the other.
+    await endSession(adapters);
+  }
+}
