@@ -1,0 +1,35 @@
+import { SummaryRow } from '../../../components/ui';
+import { formatSatang } from '../../../lib/money';
+import { isBookingActive } from '../statuses';
+
+/** Shows nothing for an amount of 0. */
+export function AmountRow({ satang, ...props }) {
+  return satang ? <SummaryRow value={formatSatang(satang)} {...props} /> : null;
+}
+
+/** The money of a booking that has no receipt. */
+export function BookingAmountRows({ booking }) {
+  if (!isBookingActive(booking)) {
+    return (
+      <>
+        <AmountRow label="คืนเข้ากระเป๋าแล้ว" satang={booking.refundedSatang} valueColor="success" />
+        <AmountRow label="มัดจำที่ไม่ได้คืน" satang={booking.forfeitedSatang} valueColor="error" />
+      </>
+    );
+  }
+  return (
+    <>
+      <SummaryRow
+        label={booking.isStartingPrice ? 'ค่าบริการเริ่มต้น' : 'ค่าบริการ'}
+        value={formatSatang(booking.priceSatang)}
+      />
+      <AmountRow label="คูปอง" satang={-booking.discountSatang} valueColor="success" />
+      <AmountRow
+        label={booking.isDepositPaid ? 'มัดจำแล้ว' : 'มัดจำ (ยังไม่จ่าย)'}
+        satang={booking.depositSatang}
+      />
+      <AmountRow label="จ่ายล่วงหน้าแล้ว" satang={booking.prepaidSatang} />
+      <SummaryRow label="ยอดที่ต้องจ่ายที่ร้าน" value={formatSatang(booking.dueSatang)} />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useBookingActionMutation } from '../../../api/bookings';
+import { useStoreAccountQuery } from '../../../api/storeAccounts';
+import { useWalletEntriesQuery } from '../../../api/wallet';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Notice,
+  QuerySection,
+  SummaryRow,
+} from '../../../components/ui';
+import { formatSatang } from '../../../lib/money';
+import { useRequestId } from '../../../lib/useRequestId';
+
+export function HoldPayment({ booking }) {
+  const navigation = useNavigation();
+  const storeId = booking.store.id;
+  const accountQuery = useStoreAccountQuery(storeId);
+  const hasPendingSlip = useWalletEntriesQuery(storeId).data?.some(
+    (entry) => entry.status === 'pending',
+  );
+  const mutation = useBookingActionMutation(booking, 'pay_deposit');
+  const requestId = useRequestId();
+
+  function renderAction(shortfallSatang) {
+    if (shortfallSatang <= 0) {
+      return (
+        <Button
+          needsNetwork
+          label="จ่ายมัดจำจากกระเป๋า"
+          isLoading={mutation.isPending}
+          onPress={() => mutation.mutate({ requestId })}
+        />
+      );
+    }
+    if (hasPendingSlip) {
+      return (
+        <Notice icon="timer-sand" title="ร้านกำลังตรวจสลิปของคุณ">
+          เมื่อร้านอนุมัติ การจองจะยืนยันเอง ไม่ต้องโอนซ้ำ
+        </Notice>
+      );
+    }
+    const openTopup = () =>
+      navigation.navigate('Topup', { storeId, shortfallSatang: `${shortfallSatang}` });
+    return <Button needsNetwork icon="plus" label="เติมเงินเพื่อจ่ายมัดจำ" onPress={openTopup} />;
+  }
+
+  return (
+    <QuerySection query={accountQuery}>
+      {({ balanceSatang }) => (
+        <Card>
+          <SummaryRow label="มัดจำที่ต้องจ่าย" value={formatSatang(booking.depositSatang)} />
+          <SummaryRow label="ยอดในกระเป๋า" value={formatSatang(balanceSatang)} />
+          <ErrorNotice error={mutation.error} />
+          {renderAction(booking.depositSatang - balanceSatang)}
+        </Card>
+      )}
+    </QuerySection>
+  );
+}

@@ -1,0 +1,50 @@
+import { RefundNotice } from './RefundNotice';
+import { Card, Divider, Icon, Notice, Row, SummaryRow, Text } from '../../../components/ui';
+import { formatSatang } from '../../../lib/money';
+import { sizes } from '../../../theme';
+
+export function QuoteSummary({ quote, isStartingPrice }) {
+  const hasDeposit = quote.depositSatang > 0;
+  const shortfallSatang = quote.depositSatang - quote.balanceSatang;
+  return (
+    <>
+      <Card>
+        <SummaryRow
+          label={isStartingPrice ? 'ค่าบริการเริ่มต้น' : 'ค่าบริการ'}
+          value={formatSatang(quote.priceSatang)}
+        />
+        {quote.discountSatang > 0 && (
+          <SummaryRow
+            label="คูปอง"
+            value={formatSatang(-quote.discountSatang)}
+            valueColor="success"
+          />
+        )}
+        {hasDeposit && (
+          <SummaryRow label="จ่ายที่ร้านหลังใช้บริการ" value={formatSatang(quote.dueSatang)} />
+        )}
+        <Divider />
+        <SummaryRow
+          isTotal
+          label={hasDeposit ? 'มัดจำตอนนี้' : 'จ่ายที่ร้าน'}
+          value={formatSatang(hasDeposit ? quote.depositSatang : quote.dueSatang)}
+        />
+        <Row gap="xs">
+          <Icon name="wallet-outline" color="secondaryText" size={sizes.iconSmall} />
+          <Text variant="caption">
+            {hasDeposit
+              ? `หักจากกระเป๋าร้านนี้ ซึ่งมีอยู่ ${formatSatang(quote.balanceSatang)}`
+              : 'ไม่ต้องจ่ายมัดจำ จ่ายหลังใช้บริการ'}
+          </Text>
+        </Row>
+      </Card>
+      {shortfallSatang > 0 && (
+        <Notice icon="timer-sand" title={`ยอดในกระเป๋าขาดอีก ${formatSatang(shortfallSatang)}`}>
+          เราจะเก็บเวลานี้ไว้ 15 นาที ให้คุณโอนเงินและส่งสลิป หากร้านอนุมัติทัน การจองจะยืนยันเอง หากไม่ทัน
+          เงินจะอยู่ในกระเป๋าร้านนี้ และใช้จองใหม่ได้
+        </Notice>
+      )}
+      {hasDeposit && <RefundNotice deadline={quote.refundDeadline} />}
+    </>
+  );
+}

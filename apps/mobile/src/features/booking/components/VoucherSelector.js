@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { useVouchersQuery } from '../../../api/loyalty';
+import { Icon, ListCard, ListRow, OptionSheet } from '../../../components/ui';
+import { formatShortDate } from '../../../lib/dates';
+
+/** `value` is a voucher's code, or undefined for none. Shows nothing if there is no choice. */
+export function VoucherSelector({ storeId, value, onChange }) {
+  const { data: activeVouchers = [] } = useVouchersQuery(storeId, { isActive: true });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const vouchers = activeVouchers.filter((voucher) => voucher.kind !== 'item');
+  if (vouchers.length === 0 && value === undefined) {
+    return null;
+  }
+
+  const selectedVoucher = vouchers.find((voucher) => voucher.code === value);
+  const options = vouchers.map(({ code, title, expiresAt }) => ({
+    value: code,
+    label: title,
+    detail: `ใช้ได้ถึง ${formatShortDate(expiresAt)}`,
+  }));
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={selectedVoucher?.title ?? 'ใช้คูปองส่วนลด'}
+          subtitle={selectedVoucher ? 'แตะเพื่อเปลี่ยนคูปอง' : `คุณมี ${vouchers.length} ใบ`}
+          leading={<Icon name="ticket-percent-outline" />}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListCard>
+      {isSheetOpen && (
+        <OptionSheet
+          title="เลือกคูปอง"
+          options={[...options, { value: undefined, label: 'ไม่ใช้คูปอง' }]}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useBookingActionMutation, useBookingQuery } from '../../../api/bookings';
+import { Avatar, ListCard, ListRow, QueryScreen } from '../../../components/ui';
+import { formatDateTime } from '../../../lib/dates';
+import { playSuccessHaptic } from '../../../lib/haptics';
+import { showToast } from '../../../state/toast';
+import { SlotPicker } from '../components/SlotPicker';
+
+function ReschedulePicker({ booking }) {
+  const navigation = useNavigation();
+  const mutation = useBookingActionMutation(booking, 'reschedule');
+  const staffId = booking.isAnyStaff ? undefined : booking.staffId;
+
+  function handleSuccess() {
+    playSuccessHaptic();
+    showToast('เลื่อนนัดแล้ว');
+    navigation.goBack();
+  }
+
+  return (
+    <SlotPicker
+      source={{ branchId: booking.branchId, bookingId: booking.id, staffId }}
+      initialDate={booking.businessDate}
+      durationMin={booking.durationMin}
+      footerTitle="เวลาใหม่"
+      submitLabel="ยืนยันเลื่อนนัด"
+      isSubmitting={mutation.isPending}
+      error={mutation.error}
+      onSubmit={(start) => mutation.mutate({ start, staffId }, { onSuccess: handleSuccess })}
+    >
+      <ListCard>
+        <ListRow
+          title={booking.serviceName}
+          subtitle={`นัดเดิม ${formatDateTime(booking.start)}`}
+          leading={<Avatar icon="calendar-edit-outline" />}
+        />
+      </ListCard>
+    </SlotPicker>
+  );
+}
+
+export function RescheduleScreen({ route }) {
+  const query = useBookingQuery(route.params.bookingId);
+  return (
+    <QueryScreen query={query} title="เลื่อนนัด">
+      {(booking) => <ReschedulePicker booking={booking} />}
+    </QueryScreen>
+  );
+}
