@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useBookingQuery } from '../../../api/bookings';
+import { useCreateReviewMutation } from '../../../api/reviews';
+import { StoreAvatar } from '../../../components/StoreCover';
+import { FormBody, TextField, useZodForm } from '../../../components/form';
+import { Card, QueryScreen, Stack, Text } from '../../../components/ui';
+import { joinParts } from '../../../lib/text';
+import { createTextSchema } from '../../../lib/validation';
+import { showToast } from '../../../state/toast';
+import { sizes } from '../../../theme';
+import { StarInput } from '../components/Stars';
+
+const LABELS_BY_STARS = ['แตะดาวเพื่อให้คะแนน', 'ควรปรับปรุง', 'พอใช้', 'ดี', 'ดีมาก', 'ประทับใจมาก'];
+
+const schema = z.object({
+  stars: z.number().min(1, 'กรุณาแตะดาวเพื่อให้คะแนน'),
+  text: createTextSchema(500),
+});
+
+function ReviewForm({ booking }) {
+  const navigation = useNavigation();
+  const form = useZodForm(schema, { stars: 0, text: '' });
+  const { field, fieldState } = useController({ control: form.control, name: 'stars' });
+  const mutation = useCreateReviewMutation(booking);
+
+  function handleSuccess() {
+    showToast('ส่งรีวิวแล้ว');
+    navigation.goBack();
+  }
+
+  return (
+    <FormBody
+      form={form}
+      mutation={mutation}
+      submitLabel="ส่งรีวิว"
+      onSubmit={(body) => mutation.mutate(body, { onSuccess: handleSuccess })}
+    >
+      <Card>
+        <Stack align="center" gap="xs">
+          <StoreAvatar store={booking.store} size={sizes.thumbnail} />
+          <Text variant="section" align="center">
+            {booking.store.name}
+          </Text>
+          <Text variant="caption" align="center">
+            {joinParts(booking.serviceName, booking.staffName)}
+          </Text>
+        </Stack>
+        <StarInput value={field.value} onChange={field.onChange} />
+        <Text variant="strong" align="center" color={fieldState.error ? 'error' : 'secondaryText'}>
+          {fieldState.error?.message ?? LABELS_BY_STARS[field.value]}
+        </Text>
+      </Card>
+      <Card>
+        <TextField
+          multiline
+          control={form.control}
+          name="text"
+          label="เล่าให้คนอื่นฟัง (ไม่บังคับ)"
+          hint="ไม่เกิน 500 ตัวอักษร รีวิวและชื่อของคุณจะแสดงในหน้าร้าน"
+        />
+      </Card>
+    </FormBody>
+  );
+}
+
+export function WriteReviewScreen({ route }) {
+  const query = useBookingQuery(route.params.bookingId);
+  return (
+    <QueryScreen query={query} title="เขียนรีวิว">
+      {(booking) => <ReviewForm booking={booking} />}
+    </QueryScreen>
+  );
+}
