@@ -1,0 +1,8 @@
+const phoneConfig = require('@tamnat/mobile/app.config');
+
+module.exports = {
+  name: phoneConfig.name,
+  slug: 'tamnat-mini-app',
+  platforms: ['web'],
+  web: { lang: 'th', favicon: phoneConfig.icon },
+};

@@ -1,0 +1,17 @@
+/** Returns a Jest project for each phone platform, with `options` added. */
+function createPhoneProjects({ setupFilesAfterEnv = [], ...options } = {}) {
+  return ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: require.resolve('./environment'),
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [require.resolve('./setup'), ...setupFilesAfterEnv],
+    ...options,
+  }));
+}
+
+// No screen may depend on the device's zone, so tests run far from Bangkok.
+process.env.TZ = 'America/Los_Angeles';
+
+module.exports = { createPhoneProjects };

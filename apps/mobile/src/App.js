@@ -1,0 +1,61 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AdaptersContext } from './adapters/context';
+import { queryClient, subscribeToDeviceState } from './api/queryClient';
+import { CrashScreen } from './components/CrashScreen';
+import { Toast, iconFontAssets } from './components/ui';
+import { useSessionRestoration } from './features/auth/useSessionRestoration';
+import { RootNavigator } from './navigation/RootNavigator';
+import { fontAssets, paperTheme } from './theme';
+
+SplashScreen.preventAutoHideAsync();
+
+function AppContent({ apiUrl }) {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+  const isSessionRestored = useSessionRestoration(apiUrl);
+  if (!isSessionRestored || !(areFontsLoaded || fontError)) {
+    return null;
+  }
+  return (
+    <>
+      <StatusBar style="dark" />
+      <RootNavigator onReady={SplashScreen.hide} />
+      <Toast />
+    </>
+  );
+}
+
+/** @param {{ apiUrl: string, miniAppUrl: string, adapters: import('./adapters/context').Adapters }} props */
+export function App({ apiUrl, miniAppUrl, adapters }) {
+  const contextValue = useMemo(() => ({ ...adapters, miniAppUrl }), [adapters, miniAppUrl]);
+  useEffect(subscribeToDeviceState, []);
+
+  function handleCrash(error) {
+    SplashScreen.hide();
+    adapters.crashReporter.reportError(error);
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider theme={paperTheme}>
+          <AdaptersContext value={contextValue}>
+            <QueryClientProvider client={queryClient}>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={handleCrash}>
+                <AppContent apiUrl={apiUrl} />
+              </ErrorBoundary>
+            </QueryClientProvider>
+          </AdaptersContext>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

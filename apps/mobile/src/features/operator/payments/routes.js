@@ -1,0 +1,2 @@
+export const paymentRoutes = [];
+export const slipsTab = null;

@@ -1,0 +1,2 @@
+export const scheduleRoutes = [];
+export const scheduleTab = null;

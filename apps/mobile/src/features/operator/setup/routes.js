@@ -1,0 +1,2 @@
+export const onboardingRoutes = [];
+export const setupRoutes = [];

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { OptionSheet, Text, TextLink } from '../../../../components/ui';
+import { selectWorkplace } from '../../../../state/operatorSelection';
+import { useWorkplace } from '../useWorkplace';
+
+/** Goes under the title of a `TabHeader`. The store has at least one branch. */
+export function BranchSwitcher() {
+  const { storeId, branch, branches } = useWorkplace();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (branches.length === 1) {
+    return <Text variant="caption">{branch.name}</Text>;
+  }
+  return (
+    <>
+      <TextLink
+        label={branch.name}
+        trailingIcon="chevron-down"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title="เลือกสาขา"
+          options={branches.map(({ id, name, address }) => ({
+            value: id,
+            label: name,
+            detail: address,
+          }))}
+          value={branch.id}
+          onChange={(branchId) => selectWorkplace({ storeId, branchId })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

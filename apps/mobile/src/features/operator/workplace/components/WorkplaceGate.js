@@ -1,0 +1,77 @@
+import { useOperatedStoresQuery, useStoreSetupQuery } from '../../../../api/stores';
+import {
+  Button,
+  EmptyState,
+  QueryPlaceholder,
+  Screen,
+  ScrollBody,
+  TabHeader,
+} from '../../../../components/ui';
+import { useOperatorSelectionStore } from '../../../../state/operatorSelection';
+import { useModeSwitch } from '../../../auth/useModeSwitch';
+import { WorkplaceContext } from '../useWorkplace';
+
+function GateScreen({ children }) {
+  const { enterCustomerMode } = useModeSwitch();
+  return (
+    <Screen header={<TabHeader title="โหมดร้าน" />}>
+      <ScrollBody>
+        {children}
+        <Button variant="outline" label="กลับไปโหมดลูกค้า" onPress={enterCustomerMode} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const renderPlaceholder = (query) => (
+  <GateScreen>
+    <QueryPlaceholder query={query} />
+  </GateScreen>
+);
+
+function WorkplaceProvider({ storeId, children }) {
+  const query = useStoreSetupQuery(storeId);
+  const branchId = useOperatorSelectionStore((state) => state.branchId);
+  const setup = query.data;
+  if (!setup) {
+    return renderPlaceholder(query);
+  }
+  const defaultBranch = setup.branches.find(({ active }) => active) ?? setup.branches[0];
+  const branch = setup.branches.find(({ id }) => id === branchId) ?? defaultBranch;
+  return (
+    <WorkplaceContext value={{ ...setup, storeId, branch, isOwner: setup.role === 'owner' }}>
+      {children}
+    </WorkplaceContext>
+  );
+}
+
+/** Provides `useWorkplace` to `children`, or explains why the user has no store to work in. */
+export function WorkplaceGate({ children }) {
+  const query = useOperatedStoresQuery();
+  const selectedStoreId = useOperatorSelectionStore((state) => state.storeId);
+  if (!query.data) {
+    return renderPlaceholder(query);
+  }
+
+  const storeIds = query.data.map(({ store }) => store.id);
+  const storeId = selectedStoreId ?? storeIds[0];
+  if (storeIds.includes(storeId)) {
+    return (
+      <WorkplaceProvider key={storeId} storeId={storeId}>
+        {children}
+      </WorkplaceProvider>
+    );
+  }
+  // A store that was just created or joined is in the list once it has been refetched.
+  return query.isFetching ? (
+    renderPlaceholder(query)
+  ) : (
+    <GateScreen>
+      <EmptyState
+        icon="store-off-outline"
+        title="คุณไม่ได้อยู่ในทีมงานของร้านนี้แล้ว"
+        message="ร้านอาจปิดไปแล้ว หรือเจ้าของร้านนำคุณออกจากทีมงาน"
+      />
+    </GateScreen>
+  );
+}

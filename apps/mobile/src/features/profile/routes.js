@@ -1,0 +1,2 @@
+export const profileRoutes = [];
+export const accountTab = null;

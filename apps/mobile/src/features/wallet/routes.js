@@ -1,0 +1,2 @@
+export const walletRoutes = [];
+export const walletsTab = null;

@@ -1,0 +1,4 @@
+export const consoleCrashReporter = {
+  setUserId() {},
+  reportError: (error) => console.error(error),
+};

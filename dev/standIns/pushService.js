@@ -1,0 +1,26 @@
+import { subscribeToEvent } from '@tamnat/mobile/src/realtime/socket';
+
+/** Records what the phone would display. `answer` is how the user responds to the permission prompt. */
+export function createFakePushService({ status = 'undetermined', answer = 'granted' } = {}) {
+  const pressListeners = new Set();
+  const displayedAlerts = [];
+  let permissionStatus = status;
+  return {
+    displayedAlerts,
+    pressAlert: (alert) => pressListeners.forEach((listener) => listener(alert.data)),
+
+    async register() {
+      permissionStatus = answer;
+      return permissionStatus;
+    },
+    getPermissionStatus: async () => permissionStatus,
+    onReceive: (listener) => subscribeToEvent('notification:new', listener),
+    async displayAlert(alert) {
+      displayedAlerts.push(alert);
+    },
+    onAlertPress(listener) {
+      pressListeners.add(listener);
+      return () => pressListeners.delete(listener);
+    },
+  };
+}
