@@ -1,0 +1,14 @@
+/** What a user does. Each action waits for its target to appear. */
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+export async function pressButton(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export const pressTab = (name) => pressButton(name, 'tab');
+
+export const pressRadio = (name) => pressButton(name, 'radio');
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
