@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Avatar, Card, ListRow, Pill, Row, RowGroup, Stack, Text } from '../../../../components/ui';
+import { useWorkplace } from '../../workplace/useWorkplace';
+
+const isActive = ({ active }) => active;
+
+/** A task leads to an empty form, or to the list if its rows exist and only need changing. */
+function listTasks({ branches, services, staff }) {
+  return [
+    {
+      title: 'เพิ่มสาขา',
+      icon: 'map-marker-outline',
+      isDone: branches.some(isActive),
+      ...(branches.length === 0
+        ? { subtitle: 'ที่ตั้ง เบอร์โทร และเวลาทำการ', routeName: 'EditBranch' }
+        : { subtitle: 'เปิดใช้งานอย่างน้อย 1 สาขา', routeName: 'Branches' }),
+    },
+    {
+      title: 'เพิ่มบริการ',
+      icon: 'tag-outline',
+      isDone: services.some(isActive),
+      ...(services.length === 0
+        ? { subtitle: 'ชื่อ ราคา และระยะเวลา', routeName: 'EditService' }
+        : { subtitle: 'เปิดใช้งานอย่างน้อย 1 บริการ', routeName: 'Services' }),
+    },
+    {
+      title: 'เพิ่มผู้ให้บริการ',
+      icon: 'account-outline',
+      isDone: false,
+      ...(staff.length === 0
+        ? { subtitle: 'คนที่ลูกค้าเลือกจองได้', routeName: 'EditStaff' }
+        : { subtitle: 'ต้องมีคนที่เปิดใช้งานและเลือกบริการแล้ว', routeName: 'StaffList' }),
+    },
+  ];
+}
+
+/** What remains before customers can book. It renders nothing once a branch is bookable. */
+export function SetupChecklist() {
+  const navigation = useNavigation();
+  const workplace = useWorkplace();
+  if (workplace.branches.some(({ isBookable }) => isBookable)) {
+    return null;
+  }
+
+  const tasks = listTasks(workplace);
+  const remainingCount = tasks.filter(({ isDone }) => !isDone).length;
+  return (
+    <Card gap="xs">
+      <Row>
+        <Pill tone="warning" label={`เหลืออีก ${remainingCount} ขั้นตอน`} />
+      </Row>
+      <Stack>
+        <Text role="heading" variant="section">
+          ตั้งค่าร้านให้พร้อมรับจอง
+        </Text>
+        <Text variant="caption">ลูกค้าจะค้นหาและจองได้เมื่อทำครบทุกขั้นตอน</Text>
+      </Stack>
+      <RowGroup>
+        {tasks.map(({ title, subtitle, icon, isDone, routeName }) =>
+          isDone ? (
+            <ListRow
+              key={title}
+              title={title}
+              subtitle="เรียบร้อยแล้ว"
+              leading={<Avatar icon="check" tone="success" />}
+            />
+          ) : (
+            <ListRow
+              key={title}
+              title={title}
+              subtitle={subtitle}
+              leading={<Avatar icon={icon} />}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ),
+        )}
+      </RowGroup>
+    </Card>
+  );
+}
