@@ -1,7 +1,7 @@
 /**
  * @import { Mutation, Query, Schemas } from './queries'
  *
- * @typedef {object} SlotSource What free times are wanted for.
+ * @typedef {object} SlotSource The parameters of a search for free slots.
  * @property {string} branchId
  * @property {string} [serviceId] For a new booking.
  * @property {string} [bookingId] For a booking that is being moved.

@@ -61,10 +61,11 @@ export function useBookingActionMutation({ id, branchId }, action) {
 export const createCalendarFile = (bookingId) =>
   client.post(`/bookings/${bookingId}/calendar-file`);
 
+/** Returns the paths of the lists that show a branch's bookings. */
+export const listBranchBookingPaths = (branchId) =>
+  ['queue', 'schedule', 'conflicts'].map((name) => `/branches/${branchId}/${name}`);
+
 /** Returns the paths of a booking and of the branch's lists that show it. */
 export function listBookingPaths({ bookingId, branchId }) {
-  const branchPaths = ['queue', 'schedule', 'conflicts'].map(
-    (name) => `/branches/${branchId}/${name}`,
-  );
-  return [`/bookings/${bookingId}`, ...branchPaths];
+  return [`/bookings/${bookingId}`, ...listBranchBookingPaths(branchId)];
 }

@@ -1,0 +1,24 @@
+/**
+ * @import { Mutation, Query, Schemas } from './queries'
+ * @typedef {{ finalPriceSatang?: number, voucherCode?: string }} CheckoutParams
+ */
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { client } from './client';
+import { useApiMutation, useApiQuery } from './queries';
+
+const getQuotePath = (bookingId) => `/bookings/${bookingId}/checkout-quote`;
+
+/** @type {(bookingId: string, params: CheckoutParams) => Query<Schemas['CheckoutQuote']>} */
+export const useCheckoutQuoteQuery = (bookingId, params) =>
+  useApiQuery(getQuotePath(bookingId), { params, placeholderData: keepPreviousData });
+
+/**
+ * Fails with the reason if a voucher code can't be applied to the booking. It changes nothing.
+ * @returns {Mutation<string, Schemas['CheckoutQuote']>}
+ */
+export function useValidateVoucherMutation(bookingId) {
+  return useApiMutation((voucherCode) =>
+    client.get(getQuotePath(bookingId), { params: { voucherCode } }),
+  );
+}
