@@ -13,6 +13,7 @@ import { Linking } from 'react-native';
 
 import { setDeviceTime } from '../../support/clock';
 import { TestServer } from '../../support/server';
+import { networkLink } from './networkLink';
 
 export const server = new TestServer();
 
@@ -64,7 +65,9 @@ export function launchApp({ user, isOperatorMode, path, adapters: overrides } = 
   }
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `tamnat:/${path}` : null);
   const adapters = { ...createAdapters(), ...overrides };
-  render(<App apiUrl={server.url} miniAppUrl="https://mini-app.example.com" adapters={adapters} />);
+  render(
+    <App apiUrl={networkLink.url} miniAppUrl="https://mini-app.example.com" adapters={adapters} />,
+  );
   return adapters;
 }
 

@@ -1,4 +1,6 @@
 /** The phone's hardware and system dialogs. Tests change `device` to choose what they answer. */
+import { networkLink } from './networkLink';
+
 const INITIAL_DEVICE = {
   isOnline: true,
   // About 650 m from the test branch; null denies the permission.
@@ -10,12 +12,16 @@ const INITIAL_DEVICE = {
 
 export const device = { ...INITIAL_DEVICE };
 
-export const resetDevice = () => Object.assign(device, INITIAL_DEVICE);
+export function resetDevice() {
+  Object.assign(device, INITIAL_DEVICE);
+  networkLink.setReachable(true);
+}
 
 const networkListeners = new Set();
 
 export function setOnline(isOnline) {
   device.isOnline = isOnline;
+  networkLink.setReachable(isOnline);
   networkListeners.forEach((listener) => listener({ isConnected: isOnline }));
 }
 

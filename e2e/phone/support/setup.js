@@ -2,6 +2,7 @@ import { cleanup, configure } from '@testing-library/react-native';
 
 import { resetApp, server } from './app';
 import { resetDevice } from './device';
+import { networkLink } from './networkLink';
 import { setDeviceTime } from '../../support/clock';
 import { parseTime } from '../../support/server';
 
@@ -15,7 +16,10 @@ const START_TIME = parseTime('09:00');
 
 configure({ asyncUtilTimeout: 20_000 });
 
-beforeAll(() => server.start());
+beforeAll(async () => {
+  await server.start();
+  await networkLink.start(server.url);
+});
 
 beforeEach(async () => {
   // Responses and socket events arrive between a test's steps, where act() can't wrap them.
@@ -30,4 +34,7 @@ afterEach(async () => {
   await resetApp();
 });
 
-afterAll(() => server.stop());
+afterAll(async () => {
+  networkLink.stop();
+  await server.stop();
+});
