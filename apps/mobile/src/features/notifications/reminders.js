@@ -1,0 +1,24 @@
+/** @import { Schemas } from '../../api/queries' */
+import { formatShortDate, formatTime } from '../../lib/dates';
+import { joinParts } from '../../lib/text';
+
+function buildBookingReminders({ id, store, serviceName, start, reminderTimes }) {
+  return reminderTimes.map((time) => ({
+    id: `${id}/${time}`,
+    time,
+    title: time === reminderTimes.at(-1) ? 'ใกล้ถึงเวลานัดแล้ว' : 'อย่าลืมนัดของคุณ',
+    body: joinParts(store.name, serviceName, `${formatShortDate(start)} ${formatTime(start)} น.`),
+    data: { kind: 'reminder', subject: { storeId: store.id, bookingId: id } },
+  }));
+}
+
+/**
+ * Returns the reminders of `bookings`, earliest first, worded like the server's inbox rows.
+ *
+ * @param {Schemas['BookingRead'][]} bookings
+ */
+export function buildReminders(bookings) {
+  return bookings
+    .flatMap(buildBookingReminders)
+    .sort((left, right) => Date.parse(left.time) - Date.parse(right.time));
+}

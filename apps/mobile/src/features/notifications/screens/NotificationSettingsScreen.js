@@ -1,0 +1,66 @@
+import {
+  useNotificationPreferencesQuery,
+  useSaveNotificationPreferencesMutation,
+} from '../../../api/notifications';
+import {
+  Avatar,
+  ErrorNotice,
+  ListCard,
+  Notice,
+  QueryBody,
+  QueryScreen,
+  SwitchRow,
+  Text,
+} from '../../../components/ui';
+import { useIsOnline } from '../../../lib/useIsOnline';
+import { PermissionPrompt } from '../components/PermissionPrompt';
+
+const PREFERENCE_ROWS = [
+  { name: 'reminders', icon: 'alarm', title: 'เตือนก่อนถึงนัด', subtitle: 'ล่วงหน้า 1 วัน และ 1 ชั่วโมง' },
+  {
+    name: 'queue',
+    icon: 'bullhorn-outline',
+    title: 'สถานะคิว',
+    subtitle: 'เมื่อเช็กอิน ถึงคิว และเสร็จสิ้น',
+  },
+  { name: 'promos', icon: 'tag-outline', title: 'โปรโมชัน', subtitle: 'จากร้านโปรดของคุณ' },
+];
+
+export function NotificationSettingsScreen() {
+  const isOnline = useIsOnline();
+  const query = useNotificationPreferencesQuery();
+  const saving = useSaveNotificationPreferencesMutation();
+  const preferences = saving.isPending ? saving.variables : query.data;
+  return (
+    <QueryScreen query={query} title="ตั้งค่าการแจ้งเตือน">
+      {() => (
+        <QueryBody query={query}>
+          <PermissionPrompt
+            title="ยังไม่ได้เปิดการแจ้งเตือนในเครื่องนี้"
+            message="เปิดไว้เพื่อไม่พลาดนัดและคิวของคุณ"
+            fallback={
+              <Notice title="แจ้งเตือนได้เฉพาะตอนเปิดตามนัดอยู่">
+                หากต้องการให้เตือนก่อนถึงนัด กรุณาเพิ่มนัดลงปฏิทินจากหน้ารายละเอียดการจอง
+              </Notice>
+            }
+          />
+          <ErrorNotice error={saving.error} />
+          <ListCard>
+            {PREFERENCE_ROWS.map(({ name, icon, title, subtitle }) => (
+              <SwitchRow
+                key={name}
+                title={title}
+                subtitle={subtitle}
+                leading={<Avatar icon={icon} />}
+                value={preferences[name]}
+                disabled={!isOnline}
+                onChange={(isEnabled) => saving.mutate({ ...preferences, [name]: isEnabled })}
+              />
+            ))}
+          </ListCard>
+          <Text variant="caption">เราจะแจ้งเสมอเมื่อร้านเลื่อนหรือยกเลิกนัด และเมื่อยอดในกระเป๋าเงินเปลี่ยน</Text>
+        </QueryBody>
+      )}
+    </QueryScreen>
+  );
+}
