@@ -5,6 +5,10 @@ function createPhoneProjects({ setupFilesAfterEnv = [], ...options } = {}) {
     preset: `jest-expo/${platform}`,
     testEnvironment: require.resolve('./environment'),
     resolver: 'react-native-worklets/jest/resolver.js',
+    // The bottom sheet is added to the preset's list, so that its worklets are compiled.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom))',
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [require.resolve('./setup'), ...setupFilesAfterEnv],
     ...options,
