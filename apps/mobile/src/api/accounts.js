@@ -25,3 +25,11 @@ export const useProfileQuery = () => useApiQuery('/me');
 export function useUpdateProfileMutation() {
   return useApiMutation((body) => client.put('/me', body), [], { onSuccess: setUser });
 }
+
+export const DELETION_BLOCKERS_PATH = '/me/deletion/blockers';
+
+/** @returns {Query<Schemas['Blocker'][]>} */
+export const useDeletionBlockersQuery = () => useApiQuery(DELETION_BLOCKERS_PATH);
+
+/** @param {Schemas['DeletionRequest']} body */
+export const deleteAccount = (body) => client.post('/me/deletion', body);
