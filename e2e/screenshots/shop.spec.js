@@ -16,3 +16,50 @@ captureScreen('shop-details', async ({ page, openApp, seed }) => {
   await tapButton(page, 'ข้อมูลร้าน', 'tab');
   await page.getByText('เกี่ยวกับร้าน').scrollIntoViewIfNeeded();
 });
+
+captureScreen('shop-reviews', async ({ page, openApp, seed }) => {
+  await openApp(`/shops/${seed.store.id}`, 'customer');
+  await tapButton(page, 'รีวิว', 'tab');
+  await page.getByText('ดูรีวิวทั้งหมด').scrollIntoViewIfNeeded();
+});
+
+captureScreen('shop-branch-sheet', async ({ page, openApp, seed }) => {
+  await openApp(`/shops/${seed.store.id}`, 'customer');
+  await tapButton(page, 'อีก 2 สาขา');
+});
+
+captureScreen('shop-photo-viewer', async ({ page, openApp, seed }) => {
+  await openApp(`/shops/${seed.store.id}`, 'customer');
+  await tapButton(page, 'รูปที่ 1');
+  await page.getByRole('dialog').waitFor();
+});
+
+captureScreen('shop-offline', async ({ page, context, openApp, seed }) => {
+  await openApp(`/shops/${seed.store.id}`, 'customer');
+  await waitForText(page, '650 ม.');
+  await context.setOffline(true);
+  await waitForText(page, 'ไม่มีอินเทอร์เน็ต');
+});
+
+for (const [title, query] of [
+  ['shop-new', 'แสงดาว'],
+  ['shop-long-names', 'กายภาพบำบัด'],
+]) {
+  captureScreen(title, async ({ page, openApp, server }) => {
+    const { items } = await server.api.get(`/discovery/branches?query=${query}`);
+    await openApp(`/shops/${items[0].store.id}`, 'customer');
+    await waitForText(page, 'จองคิว');
+  });
+}
+
+captureScreen('reviews', async ({ page, openApp, seed }) => {
+  await openApp(`/shops/${seed.store.id}/reviews`, 'customer');
+  await waitForText(page, 'ร้านตอบกลับ');
+});
+
+captureScreen('review-form', async ({ page, openApp, seed }) => {
+  const { items } = await seed.customer.get('/me/bookings?isUpcoming=false');
+  const booking = items.find(({ actions }) => actions.includes('review'));
+  await openApp(`/bookings/${booking.id}/review`, 'customer');
+  await tapButton(page, '4 ดาว', 'radio');
+});

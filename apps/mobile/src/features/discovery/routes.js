@@ -1,3 +1,5 @@
+import { CompareScreen } from './screens/CompareScreen';
+import { FavouritesScreen } from './screens/FavouritesScreen';
 import { HomeScreen } from './screens/HomeScreen';
 
 export const homeTab = {
@@ -8,4 +10,7 @@ export const homeTab = {
   icon: 'home-variant-outline',
 };
 
-export const discoveryRoutes = [];
+export const discoveryRoutes = [
+  { name: 'Compare', path: 'compare/:branchIds', component: CompareScreen, isPublic: true },
+  { name: 'Favourites', path: 'favourites', component: FavouritesScreen },
+];

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { BranchCard } from './BranchCard';
-import { EmptyState, Notice, QueryList, SectionHeader } from '../../../components/ui';
+import { useComparisonSelection } from '../useComparisonSelection';
+import { BranchCard, SelectableBranchCard } from './BranchCard';
+import {
+  Button,
+  EmptyState,
+  Footer,
+  Notice,
+  QueryList,
+  Row,
+  SectionHeader,
+  Stack,
+} from '../../../components/ui';
 import { useOrigin } from '../../../state/origin';
 import { useIsSignedIn } from '../../../state/session';
 import { NextBookingCard } from '../../booking/components/NextBookingCard';
@@ -10,6 +20,7 @@ export function BranchList({ query, hasFilters, hasPositionError, onFiltersClear
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
   const hasOrigin = useOrigin().lat !== undefined;
+  const { branchIds, toggleBranch, toggleSelecting } = useComparisonSelection();
 
   const header = (
     <>
@@ -22,7 +33,14 @@ export function BranchList({ query, hasFilters, hasPositionError, onFiltersClear
           เรายังไม่ทราบตำแหน่งของคุณ จึงเรียงร้านตามคะแนนรีวิว
         </Notice>
       )}
-      <SectionHeader title={hasOrigin ? 'ร้านใกล้คุณ' : 'ร้านคะแนนสูง'} />
+      {branchIds ? (
+        <SectionHeader title="แตะเลือก 2 หรือ 3 ร้าน" />
+      ) : (
+        <SectionHeader
+          title={hasOrigin ? 'ร้านใกล้คุณ' : 'ร้านคะแนนสูง'}
+          action={query.data?.length > 1 && { label: 'เปรียบเทียบร้าน', onPress: toggleSelecting }}
+        />
+      )}
     </>
   );
 
@@ -45,13 +63,49 @@ export function BranchList({ query, hasFilters, hasPositionError, onFiltersClear
     />
   );
 
+  const renderCard = (card) =>
+    branchIds ? (
+      <SelectableBranchCard
+        card={card}
+        isSelected={branchIds.includes(card.branchId)}
+        onPress={() => toggleBranch(card.branchId)}
+      />
+    ) : (
+      <BranchCard card={card} />
+    );
+
+  function openComparison() {
+    navigation.navigate('Compare', { branchIds: branchIds.join(',') });
+    toggleSelecting();
+  }
+
   return (
-    <QueryList
-      query={query}
-      header={header}
-      emptyState={emptyState}
-      getKey={(card) => card.branchId}
-      renderItem={(card) => <BranchCard card={card} />}
-    />
+    <>
+      <QueryList
+        query={query}
+        header={header}
+        emptyState={emptyState}
+        getKey={(card) => card.branchId}
+        renderItem={renderCard}
+      />
+      {branchIds && (
+        <Footer>
+          <Row>
+            <Button variant="text" label="ยกเลิก" onPress={toggleSelecting} />
+            <Stack grow>
+              <Button
+                label={
+                  branchIds.length < 2
+                    ? `เลือกอีก ${2 - branchIds.length} ร้าน`
+                    : `เปรียบเทียบ ${branchIds.length} ร้าน`
+                }
+                disabled={branchIds.length < 2}
+                onPress={openComparison}
+              />
+            </Stack>
+          </Row>
+        </Footer>
+      )}
+    </>
   );
 }

@@ -13,6 +13,7 @@ function OpenStatus({ branch: { isOpen, openStatusChangesAt } }) {
   return (
     <>
       <Pill tone={isOpen ? 'success' : 'neutral'} label={isOpen ? 'เปิดอยู่' : 'ปิดอยู่'} />
+      {isOpen && !openStatusChangesAt && <Text variant="caption">ตลอด 24 ชั่วโมง</Text>}
       {openStatusChangesAt && (
         <Text variant="caption">
           {isOpen

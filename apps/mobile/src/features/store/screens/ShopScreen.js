@@ -13,6 +13,7 @@ import {
   Stack,
 } from '../../../components/ui';
 import { colors, radii } from '../../../theme';
+import { ShopReviews } from '../../reviews/components/ShopReviews';
 import { ServiceList } from '../components/ServiceList';
 import { ShopCover } from '../components/ShopCover';
 import { ShopDetails } from '../components/ShopDetails';
@@ -23,6 +24,7 @@ import { StaffPortfolios } from '../components/StaffPortfolios';
 const TABS = [
   { label: 'บริการ', Content: ServiceList },
   { label: 'ผลงาน', Content: StaffPortfolios },
+  { label: 'รีวิว', Content: ShopReviews },
   { label: 'ข้อมูลร้าน', Content: ShopDetails },
 ];
 

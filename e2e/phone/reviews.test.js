@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
+
+import { createBooking, createShop, createUser } from '../support/factories';
+import { fillField, pressButton, pressRadio, pressTab } from './support/actions';
+import { launchApp, server } from './support/app';
+
+async function openReviewForm() {
+  const shop = await createShop(server);
+  const customer = await createUser(server);
+  const path = `/bookings/${(await createBooking(customer, shop)).id}`;
+  await shop.owner.post(`${path}/check-in`);
+  await shop.owner.post(`${path}/complete`, {
+    requestId: randomUUID(),
+    counterSatang: 50_000,
+    counterMethod: 'cash',
+  });
+  launchApp({ user: customer, path });
+  await pressButton('เขียนรีวิว');
+}
+
+test('a shop without reviews is called new', async () => {
+  const shop = await createShop(server);
+
+  launchApp({ path: `/shops/${shop.store.id}` });
+
+  expect(await screen.findByText('ร้านใหม่')).toBeOnTheScreen();
+});
+
+test('a review of a completed booking appears on the shop', async () => {
+  await openReviewForm();
+
+  await pressRadio('4 ดาว');
+  await fillField('เล่าให้คนอื่นฟัง (ไม่บังคับ)', 'ตัดสวยมาก');
+  await pressButton('ส่งรีวิว');
+  await pressButton('ใบเตย แฮร์สตูดิโอ · สาขาทองหล่อ');
+  await pressTab('รีวิว');
+
+  expect(await screen.findByText('ตัดสวยมาก')).toBeOnTheScreen();
+  expect(screen.getByLabelText('4.0 ดาว จาก 1 รีวิว')).toBeOnTheScreen();
+});
+
+test('a review needs stars', async () => {
+  await openReviewForm();
+
+  await pressButton('ส่งรีวิว');
+
+  expect(await screen.findByText('กรุณาแตะดาวเพื่อให้คะแนน')).toBeOnTheScreen();
+});
+
+test('leaving an unsent review asks first', async () => {
+  await openReviewForm();
+  await pressRadio('4 ดาว');
+
+  await pressButton('ย้อนกลับ');
+
+  expect(await screen.findByText('ออกโดยไม่บันทึก?')).toBeOnTheScreen();
+});
