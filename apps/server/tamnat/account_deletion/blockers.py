@@ -3,7 +3,7 @@
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import func, literal
+from sqlalchemy import bindparam, func, literal, union_all
 from sqlmodel import col, select
 
 from tamnat.account_deletion.schemas import Blocker, BlockerKind
@@ -21,35 +21,41 @@ OBLIGATIONS: dict[BlockerKind, tuple[Any, Any, Any]] = {
         WalletEntry.transferred_satang,
     ),
     BlockerKind.ACTIVE_BOOKING: (Booking, IS_ACTIVE, literal(0)),
-    # Read last, because a simultaneous approval or refund turns the kinds above into a balance.
     BlockerKind.BALANCE: (Wallet, Wallet.balance_satang > 0, Wallet.balance_satang),
 }
 
 
-async def list_obligations(
-    transaction: Transaction, party_column: Literal["customer_id", "store_id"], party_id: UUID
-) -> list[Blocker]:
-    blockers = []
-    for kind, (model, condition, amount) in OBLIGATIONS.items():
-        rows = await transaction.session.exec(
-            select(Store.id, Store.name, func.count(), func.sum(amount))
-            .join(model, model.store_id == Store.id)
-            .where(getattr(model, party_column) == party_id, condition)
-            .group_by(col(Store.id))
-        )
-        blockers += [
-            Blocker(kind=kind, store_id=store_id, store_name=name, count=count, amount_satang=total)
-            for store_id, name, count, total in rows
-        ]
-    return blockers
+def select_obligations(party_column: Literal["customer_id", "store_id"]) -> Any:
+    """One statement has one snapshot, so it can't miss a top-up that becomes a balance."""
+    statements = [
+        select(Store.id, Store.name, func.count(), func.sum(amount))
+        .add_columns(literal(kind.value), literal(index).label("kind_index"))
+        .join(model, model.store_id == Store.id)
+        .where(getattr(model, party_column) == bindparam("party_id"), condition)
+        .group_by(col(Store.id))
+        for index, (kind, (model, condition, amount)) in enumerate(OBLIGATIONS.items())
+    ]
+    return union_all(*statements).order_by("kind_index")
+
+
+STORE_OBLIGATIONS_QUERY = select_obligations("store_id")
+CUSTOMER_OBLIGATIONS_QUERY = select_obligations("customer_id")
+
+
+async def list_obligations(transaction: Transaction, query: Any, party_id: UUID) -> list[Blocker]:
+    rows = await transaction.session.exec(query, params={"party_id": party_id})
+    return [
+        Blocker(kind=kind, store_id=store_id, store_name=name, count=count, amount_satang=total)
+        for store_id, name, count, total, kind, _ in rows
+    ]
 
 
 async def list_store_blockers(transaction: Transaction, store_id: UUID) -> list[Blocker]:
-    return await list_obligations(transaction, "store_id", store_id)
+    return await list_obligations(transaction, STORE_OBLIGATIONS_QUERY, store_id)
 
 
 async def list_account_blockers(transaction: Transaction, user_id: UUID) -> list[Blocker]:
-    blockers = await list_obligations(transaction, "customer_id", user_id)
+    blockers = await list_obligations(transaction, CUSTOMER_OBLIGATIONS_QUERY, user_id)
     open_stores = await transaction.session.exec(
         select(Store).where(Store.owner_id == user_id, col(Store.closed_at).is_(None))
     )

@@ -3,9 +3,10 @@
 import re
 from typing import Any
 
-from sqlalchemy import func
+from sqlalchemy import Update, bindparam, func
 from sqlmodel import col, select, update
 
+from tamnat.account_deletion.statements import combine_statements
 from tamnat.accounts.models import User
 from tamnat.bookings.models import Booking, Receipt
 from tamnat.loyalty.models import PointsEntry
@@ -14,6 +15,27 @@ from tamnat.transaction import Transaction
 from tamnat.wallet.models import WalletEntry
 
 REPLACEMENT = "***"
+
+BOOKING_IDS_QUERY = select(Booking.id).where(Booking.customer_id == bindparam("user_id"))
+# A model, its free-text columns, and the condition under which a row is about the user.
+TARGETS: list[tuple[Any, list[str], Any]] = [
+    (Booking, ["cancellation_reason"], Booking.customer_id == bindparam("user_id")),
+    (Receipt, ["price_reason"], col(Receipt.booking_id).in_(BOOKING_IDS_QUERY)),
+    (Review, ["text", "reply"], col(Review.booking_id).in_(BOOKING_IDS_QUERY)),
+    (WalletEntry, ["note", "reject_reason"], WalletEntry.customer_id == bindparam("user_id")),
+    (PointsEntry, ["note"], PointsEntry.customer_id == bindparam("user_id")),
+]
+
+
+def build_redaction(model: Any, column_names: list[str], condition: Any) -> Update:
+    values = {
+        name: func.regexp_replace(getattr(model, name), bindparam("pattern"), REPLACEMENT, "gi")
+        for name in column_names
+    }
+    return update(model).where(condition).values(values)
+
+
+REDACT_STATEMENT = combine_statements(build_redaction(*target) for target in TARGETS)
 
 
 def build_phone_pattern(phone: str) -> str:
@@ -30,18 +52,5 @@ def build_identity_pattern(user: User) -> str:
 
 async def redact_free_text(transaction: Transaction, user: User) -> None:
     """Changes only rows about `user`: elsewhere, the same name may be someone else's."""
-    pattern = build_identity_pattern(user)
-    booking_ids = select(Booking.id).where(Booking.customer_id == user.id)
-    targets: list[tuple[Any, list[str], Any]] = [
-        (Booking, ["cancellation_reason"], Booking.customer_id == user.id),
-        (Receipt, ["price_reason"], col(Receipt.booking_id).in_(booking_ids)),
-        (Review, ["text", "reply"], col(Review.booking_id).in_(booking_ids)),
-        (WalletEntry, ["note", "reject_reason"], WalletEntry.customer_id == user.id),
-        (PointsEntry, ["note"], PointsEntry.customer_id == user.id),
-    ]
-    for model, column_names, condition in targets:
-        values = {
-            name: func.regexp_replace(getattr(model, name), pattern, REPLACEMENT, "gi")
-            for name in column_names
-        }
-        await transaction.session.exec(update(model).where(condition).values(values))
+    params = {"user_id": user.id, "pattern": build_identity_pattern(user)}
+    await transaction.session.exec(REDACT_STATEMENT, params=params)

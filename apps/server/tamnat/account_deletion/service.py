@@ -2,10 +2,12 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, or_, select, update
 
 from tamnat.account_deletion.blockers import list_account_blockers, require_no_blockers
 from tamnat.account_deletion.redaction import redact_free_text
+from tamnat.account_deletion.statements import combine_statements
 from tamnat.accounts.line_sign_in import verify_credentials
 from tamnat.accounts.models import AuthSession, EmailCode, User
 from tamnat.accounts.schemas import LineCredentials
@@ -31,6 +33,10 @@ PERSONAL_COLUMNS = [
     (Notification, "mentioned_user_id"),
     (NotificationPreference, "user_id"),
 ]
+DELETE_STATEMENT = combine_statements(
+    delete(model).filter_by(**{column_name: bindparam("user_id")})
+    for model, column_name in PERSONAL_COLUMNS
+)
 
 
 async def delete_account(
@@ -39,9 +45,11 @@ async def delete_account(
     """Calls LINE between two transactions, so that no connection is held while it is slow."""
     async with begin_transaction(context) as transaction:
         user = (await authenticate_token(transaction, token)).user
+        if user.line_id is None:
+            await delete_personal_data(transaction, user.id)
+            return
         await check_blockers(transaction, user.id)
-    if user.line_id is not None:
-        await deauthorize_line(context, user.line_id, line_credentials)
+    await deauthorize_line(context, user.line_id, line_credentials)
     async with begin_transaction(context) as transaction:
         await delete_personal_data(transaction, user.id)
 
@@ -68,7 +76,7 @@ async def lock_account(transaction: Transaction, user_id: UUID) -> User:
     """`FOR UPDATE` waits for every transaction that has inserted a row referring to the user."""
     session = transaction.session
     await session.exec(select(StoreCustomer).filter_by(customer_id=user_id).with_for_update())
-    return await session.get_one(User, user_id, with_for_update=True)
+    return await session.get_one(User, user_id, with_for_update=True, populate_existing=True)
 
 
 async def delete_personal_data(transaction: Transaction, user_id: UUID) -> None:
@@ -76,8 +84,7 @@ async def delete_personal_data(transaction: Transaction, user_id: UUID) -> None:
     user = await lock_account(transaction, user_id)
     await check_blockers(transaction, user_id)
 
-    for model, column_name in PERSONAL_COLUMNS:
-        await session.exec(delete(model).filter_by(**{column_name: user_id}))
+    await session.exec(DELETE_STATEMENT, params={"user_id": user_id})
     file_keys = await list_personal_file_keys(transaction, user_id)
     await session.exec(delete(Conversation).filter_by(customer_id=user_id))
     await delete_media(transaction, file_keys)
