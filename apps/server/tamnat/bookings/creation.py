@@ -140,12 +140,14 @@ async def insert_customer_booking(
     if wallet and wallet.balance_satang < booking.deposit_satang:
         booking.status = BookingStatus.PENDING_DEPOSIT
         booking.hold_expires_at = transaction.now + HOLD_DURATION
+    elif wallet:
+        booking.is_deposit_paid = True
 
     await check_customer_limits(transaction, key, booking.status)
     if booking.voucher_id:
         await consume_voucher(transaction, booking.voucher_id)
     await transaction.insert_row(booking)
-    if wallet and booking.status == BookingStatus.CONFIRMED:
+    if wallet and booking.is_deposit_paid:
         await debit_deposit(transaction, wallet, booking)
 
 

@@ -13,12 +13,12 @@ async def emit_queue_updates(
     transaction: Transaction, booking: Booking, *, previous_staff_id: UUID | None = None
 ) -> None:
     """Tells the customer and the operators, and each customer whose position may have changed."""
-    queue = await load_queues(transaction, [booking]) if booking.queue_no else []
+    staff_ids = {booking.staff_id, previous_staff_id or booking.staff_id}
+    queue = await load_queues(transaction, [booking], staff_ids) if booking.queue_no else []
     operator_ids = await list_operator_ids(transaction, booking.store_id)
     emit_queue_update(transaction, booking, queue, operator_ids)
     for entry in queue:
-        is_affected = entry.staff_id in (booking.staff_id, previous_staff_id)
-        if is_affected and entry.status == BookingStatus.WAITING and entry.id != booking.id:
+        if entry.status == BookingStatus.WAITING and entry.id != booking.id:
             emit_queue_update(transaction, entry, queue, operator_ids=[])
 
 

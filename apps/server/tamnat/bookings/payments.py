@@ -54,7 +54,6 @@ async def debit_deposit(
     await create_booking_entry(
         transaction, wallet, booking, WalletEntryType.DEPOSIT, amount_satang, request_id=request_id
     )
-    booking.is_deposit_paid = True
 
 
 async def confirm_hold(
@@ -62,6 +61,7 @@ async def confirm_hold(
 ) -> None:
     apply_action(booking, BookingAction.PAY_DEPOSIT, transaction.now)
     booking.hold_expires_at = None
+    booking.is_deposit_paid = True
     await debit_deposit(transaction, wallet, booking, request_id)
     await emit_queue_updates(transaction, booking)
     title = "จ่ายมัดจำแล้ว การจองได้รับการยืนยัน"

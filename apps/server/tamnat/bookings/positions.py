@@ -3,6 +3,7 @@
 import math
 from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import bindparam
 from sqlmodel import col, select
@@ -16,18 +17,22 @@ ONE_MINUTE = timedelta(minutes=1)
 QUEUE_QUERY = select(Booking).where(
     col(Booking.branch_id).in_(bindparam("branch_ids")),
     col(Booking.business_date).in_(bindparam("business_dates")),
+    col(Booking.staff_id).in_(bindparam("staff_ids")),
     col(Booking.queue_no).is_not(None),
     IS_ACTIVE,
 )
 
 
-async def load_queues(transaction: Transaction, bookings: Collection[Booking]) -> list[Booking]:
-    """Returns the waiting and called entries on the branches and dates of `bookings`."""
+async def load_queues(
+    transaction: Transaction, bookings: Collection[Booking], staff_ids: Collection[UUID]
+) -> list[Booking]:
+    """Returns the waiting and called entries of `staff_ids`, on the dates of `bookings`."""
     if not bookings:
         return []
     params = {
         "branch_ids": list({booking.branch_id for booking in bookings}),
         "business_dates": list({booking.business_date for booking in bookings}),
+        "staff_ids": list(staff_ids),
     }
     return list(await transaction.session.exec(QUEUE_QUERY, params=params))
 

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam
+from sqlalchemy.orm import Bundle
 from sqlmodel import col, select
 
 from tamnat.accounts.models import User
@@ -34,8 +35,11 @@ ENTRY_QUERY = (
     .join(Staff, col(Staff.id) == Booking.staff_id)
     .outerjoin(User, col(User.id) == Booking.customer_id)
 )
+BRANCH_CONTACT: Any = Bundle(
+    "branch", *(getattr(Branch, name) for name in BranchContact.model_fields)
+)
 DETAIL_QUERY: Any = (
-    ENTRY_QUERY.add_columns(Store, Branch, Receipt)
+    ENTRY_QUERY.add_columns(Store, BRANCH_CONTACT, Receipt)
     .join(Store, col(Store.id) == Booking.store_id)
     .join(Branch, col(Branch.id) == Booking.branch_id)
     .outerjoin(Receipt, col(Receipt.booking_id) == Booking.id)
@@ -78,7 +82,7 @@ async def build_booking_reads(transaction: Transaction, rows: list[Any]) -> list
     """Takes rows of `DETAIL_QUERY`."""
     now = transaction.now
     waiting = [booking for booking, *_ in rows if booking.status == BookingStatus.WAITING]
-    queue = await load_queues(transaction, waiting)
+    queue = await load_queues(transaction, waiting, {booking.staff_id for booking in waiting})
     return [
         BookingRead(
             **build_entry_fields(now, booking, staff_name, user_name, user_phone),

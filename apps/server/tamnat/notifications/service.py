@@ -1,21 +1,29 @@
 from collections.abc import Collection
 from functools import partial
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
 from sqlalchemy.dialects.postgresql import insert as upsert
 from sqlmodel import col, insert, select, update
+from sqlmodel.sql.expression import SelectOfScalar
 
 from tamnat.notifications.models import Notification, NotificationKind, NotificationPreference
 from tamnat.notifications.schemas import NotificationContent, NotificationRead, Preferences
 from tamnat.pagination import SERIAL_KEY, Keyset, Page, PageParams
 from tamnat.transaction import Transaction
 
+
+def select_opted_out_ids(preference: Any) -> SelectOfScalar[UUID]:
+    user_id = col(NotificationPreference.user_id)
+    return select(user_id).where(user_id.in_(bindparam("user_ids")), ~preference)
+
+
 # A kind that is absent here, such as a change to money, can't be turned off.
-PREFERENCE_BY_KIND = {
-    NotificationKind.REMINDER: col(NotificationPreference.reminders),
-    NotificationKind.QUEUE: col(NotificationPreference.queue),
-    NotificationKind.PROMOTION: col(NotificationPreference.promos),
+OPT_OUT_QUERY_BY_KIND = {
+    NotificationKind.REMINDER: select_opted_out_ids(NotificationPreference.reminders),
+    NotificationKind.QUEUE: select_opted_out_ids(NotificationPreference.queue),
+    NotificationKind.PROMOTION: select_opted_out_ids(NotificationPreference.promos),
 }
 
 NEWEST_FIRST = Keyset([Notification.id], SERIAL_KEY)
@@ -50,12 +58,10 @@ async def notify_users(
 async def filter_recipients(
     transaction: Transaction, user_ids: Collection[UUID], kind: NotificationKind
 ) -> set[UUID]:
-    if kind not in PREFERENCE_BY_KIND:
+    if kind not in OPT_OUT_QUERY_BY_KIND:
         return set(user_ids)
     opted_out_ids = await transaction.session.exec(
-        select(NotificationPreference.user_id).where(
-            col(NotificationPreference.user_id).in_(user_ids), ~PREFERENCE_BY_KIND[kind]
-        )
+        OPT_OUT_QUERY_BY_KIND[kind], params={"user_ids": list(user_ids)}
     )
     return set(user_ids) - set(opted_out_ids)
 

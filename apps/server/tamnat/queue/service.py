@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
 from sqlmodel import select
 
 from tamnat.bookings.events import emit_queue_updates
@@ -14,6 +14,14 @@ from tamnat.notifications.models import NotificationKind
 from tamnat.queue.schemas import QueueRead
 from tamnat.stores.models import Branch
 from tamnat.transaction import Transaction
+
+# Without autoflush, a walk-in is inserted once, with its number.
+LAST_QUEUE_NO_QUERY = (
+    select(func.max(Booking.queue_no))
+    .where(Booking.branch_id == bindparam("branch_id"))
+    .where(Booking.business_date == bindparam("business_date"))
+    .execution_options(autoflush=False)
+)
 
 
 async def list_day_entries(
@@ -44,11 +52,8 @@ async def get_queue(transaction: Transaction, branch: Branch) -> QueueRead:
 
 async def check_in_booking(transaction: Transaction, booking: Booking) -> None:
     """The caller holds the branch's lock, which makes queue numbers consecutive."""
-    last_queue_no = await transaction.session.scalar(
-        select(func.max(Booking.queue_no)).where(
-            Booking.branch_id == booking.branch_id, Booking.business_date == booking.business_date
-        )
-    )
+    params = {"branch_id": booking.branch_id, "business_date": booking.business_date}
+    last_queue_no = await transaction.session.scalar(LAST_QUEUE_NO_QUERY, params)
     apply_action(booking, BookingAction.CHECK_IN, transaction.now)
     booking.queue_no = (last_queue_no or 0) + 1
     booking.checked_in_at = transaction.now

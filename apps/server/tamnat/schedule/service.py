@@ -82,7 +82,7 @@ async def create_operator_booking(
     booking.guest_phone = body.guest_phone
     booking.is_any_staff = body.staff_id is None
     await apply_placement(transaction, booking, placement)
-    await transaction.insert_row(booking)
+    transaction.session.add(booking)
 
     if booking.source == BookingSource.WALK_IN:
         await check_in_booking(transaction, booking)

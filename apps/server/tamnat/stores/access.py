@@ -14,6 +14,9 @@ from tamnat.stores.models import Branch, Role, StaffRole
 from tamnat.stores.service import get_branch
 from tamnat.transaction import RequestTransaction, Transaction
 
+OPERATOR_QUERY = select(StaffRole).where(
+    StaffRole.store_id == bindparam("store_id"), StaffRole.user_id == bindparam("user_id")
+)
 OPERATOR_IDS_QUERY = select(StaffRole.user_id).where(StaffRole.store_id == bindparam("store_id"))
 
 
@@ -26,11 +29,17 @@ class BranchAccess:
 async def find_operator(
     transaction: Transaction, *, store_id: UUID, user_id: UUID
 ) -> StaffRole | None:
-    return await transaction.session.get(StaffRole, (store_id, user_id))
+    params = {"store_id": store_id, "user_id": user_id}
+    return (await transaction.session.exec(OPERATOR_QUERY, params=params)).first()
 
 
 async def list_operator_ids(transaction: Transaction, store_id: UUID) -> list[UUID]:
-    return list(await transaction.session.exec(OPERATOR_IDS_QUERY, params={"store_id": store_id}))
+    """Queries once per transaction, which often sends both an event and a notification."""
+    ids_by_store_id = transaction.session.info.setdefault("operator_ids", {})
+    if store_id not in ids_by_store_id:
+        rows = await transaction.session.exec(OPERATOR_IDS_QUERY, params={"store_id": store_id})
+        ids_by_store_id[store_id] = rows.all()
+    return list(ids_by_store_id[store_id])
 
 
 async def require_operator(
