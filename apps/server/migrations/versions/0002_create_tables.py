@@ -699,13 +699,20 @@ def upgrade() -> None:
         "bookings",
         ["staff_id", "start"],
         unique=False,
-        postgresql_include=["blocked_end", "id"],
+        postgresql_include=["blocked_end", "id", "end", "service_id", "business_date"],
         postgresql_where=sa.text("status IN ('pending_deposit', 'confirmed', 'waiting', 'called')"),
     )
     op.create_index(
         op.f("ix_bookings_store_id_business_date"),
         "bookings",
         ["store_id", "business_date"],
+        unique=False,
+        postgresql_include=["branch_id", "status", "cancellation_cause", "forfeited_satang"],
+    )
+    op.create_index(
+        op.f("ix_bookings_store_id_customer_id_status"),
+        "bookings",
+        ["store_id", "customer_id", "status"],
         unique=False,
     )
     op.create_table(
@@ -798,9 +805,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_points_entries_store_id_customer_id_id"),
+        op.f("ix_points_entries_customer_id_store_id_id"),
         "points_entries",
-        ["store_id", "customer_id", "id"],
+        ["customer_id", "store_id", "id"],
         unique=False,
     )
     op.create_table(
@@ -824,6 +831,11 @@ def upgrade() -> None:
         sa.Column("overpaid_satang", sa.Integer(), nullable=False),
         sa.Column("earned_points", sa.Integer(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
         sa.ForeignKeyConstraint(
             ["booking_id"], ["bookings.id"], name=op.f("fk_receipts_booking_id")
         ),
@@ -831,6 +843,21 @@ def upgrade() -> None:
             ["operator_id"], ["users.id"], name=op.f("fk_receipts_operator_id")
         ),
         sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_receipts")),
+    )
+    op.create_index(
+        op.f("ix_receipts_store_id_business_date"),
+        "receipts",
+        ["store_id", "business_date"],
+        unique=False,
+        postgresql_include=[
+            "branch_id",
+            "service_id",
+            "staff_id",
+            "paid_satang",
+            "discount_satang",
+            "counter_satang",
+            "counter_method",
+        ],
     )
     op.create_table(
         "reviews",
@@ -934,6 +961,13 @@ def upgrade() -> None:
         op.f("ix_wallet_entries_customer_id"), "wallet_entries", ["customer_id"], unique=False
     )
     op.create_index(
+        "ix_wallet_entries_reviewed",
+        "wallet_entries",
+        ["store_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('approved', 'rejected')"),
+    )
+    op.create_index(
         op.f("ix_wallet_entries_slip_key"), "wallet_entries", ["slip_key"], unique=False
     )
     op.create_index(
@@ -947,6 +981,7 @@ def upgrade() -> None:
         "wallet_entries",
         ["store_id", "settled_at"],
         unique=False,
+        postgresql_include=["type", "amount_satang", "bonus_satang"],
     )
     op.create_index(
         op.f("ix_wallet_entries_store_id_slip_hash"),

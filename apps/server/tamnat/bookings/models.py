@@ -64,12 +64,18 @@ class Booking(Table, table=True):
             None,
             "staff_id",
             "start",
-            postgresql_include=["blocked_end", "id"],
+            postgresql_include=["blocked_end", "id", "end", "service_id", "business_date"],
             postgresql_where=IS_ACTIVE,
         ),
         Index("ix_bookings_active", "branch_id", "business_date", postgresql_where=IS_ACTIVE),
         Index(None, "customer_id", "start"),
-        Index(None, "store_id", "business_date"),
+        Index(None, "store_id", "customer_id", "status"),
+        Index(
+            None,
+            "store_id",
+            "business_date",
+            postgresql_include=["branch_id", "status", "cancellation_cause", "forfeited_satang"],
+        ),
         build_deadline_index("hold_expires_at", BookingStatus.PENDING_DEPOSIT),
         build_deadline_index("next_reminder_at", BookingStatus.CONFIRMED),
         build_deadline_index("no_show_deadline", BookingStatus.CONFIRMED),
@@ -156,6 +162,22 @@ class Receipt(Table, table=True):
     """paid = final price - discount = deposit + prepaid + wallet + counter - overpaid."""
 
     __tablename__ = "receipts"
+    __table_args__ = (
+        Index(
+            None,
+            "store_id",
+            "business_date",
+            postgresql_include=[
+                "branch_id",
+                "service_id",
+                "staff_id",
+                "paid_satang",
+                "discount_satang",
+                "counter_satang",
+                "counter_method",
+            ],
+        ),
+    )
 
     booking_id: UUID = Field(foreign_key="bookings.id", primary_key=True)
     request_id: UUID
@@ -172,6 +194,13 @@ class Receipt(Table, table=True):
     overpaid_satang: int
     earned_points: int
     at: datetime
+
+    # Copied from the completed booking, which never changes, so that reports need no join.
+    store_id: UUID
+    branch_id: UUID
+    service_id: UUID
+    staff_id: UUID
+    business_date: date
 
 
 class WaitlistEntry(Table, table=True):

@@ -1,8 +1,10 @@
 """Completes a booking: takes its payment, writes its receipt and grants its points."""
 
+from uuid import UUID
+
 from tamnat.bookings.access import BookingAccess, lock_booking
 from tamnat.bookings.events import emit_queue_updates
-from tamnat.bookings.models import Booking, Receipt
+from tamnat.bookings.models import Booking, BookingStatus, Receipt
 from tamnat.bookings.notifications import notify_customer
 from tamnat.bookings.payments import create_booking_entry
 from tamnat.bookings.transitions import BookingAction, apply_action, require_action
@@ -85,14 +87,19 @@ def check_payment(booking: Booking, quote: CheckoutQuote, body: CheckoutRequest)
         raise ConflictError(ErrorCode.WALLET_LIMIT_EXCEEDED, message)
 
 
+async def is_repeated_request(transaction: Transaction, booking: Booking, request_id: UUID) -> bool:
+    if booking.status != BookingStatus.COMPLETED:
+        return False
+    return (await transaction.session.get_one(Receipt, booking.id)).request_id == request_id
+
+
 async def complete_booking(
     transaction: Transaction, access: BookingAccess, body: CheckoutRequest
 ) -> None:
     booking = access.booking
     forbid_self_service(access.operator, booking.customer_id)
     await lock_booking(transaction, booking)
-    earlier_receipt = await transaction.session.get(Receipt, booking.id)
-    if earlier_receipt and earlier_receipt.request_id == body.request_id:
+    if await is_repeated_request(transaction, booking, body.request_id):
         return
     apply_action(booking, BookingAction.COMPLETE, transaction.now)
 
@@ -106,6 +113,11 @@ async def complete_booking(
     receipt = Receipt(
         **dict(quote),
         booking_id=booking.id,
+        store_id=booking.store_id,
+        branch_id=booking.branch_id,
+        service_id=booking.service_id,
+        staff_id=booking.staff_id,
+        business_date=booking.business_date,
         request_id=body.request_id,
         operator_id=access.operator.user_id,
         price_reason=body.price_reason if is_price_changed else None,

@@ -39,7 +39,7 @@ class PointsEntry(Table, table=True):
     __tablename__ = "points_entries"
     __table_args__ = (
         UniqueConstraint("request_id", "store_id", "customer_id"),
-        Index(None, "store_id", "customer_id", "id"),
+        Index(None, "customer_id", "store_id", "id"),
     )
 
     id: int = Field(default=None, primary_key=True, sa_type=BigInteger)

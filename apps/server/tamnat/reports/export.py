@@ -13,7 +13,7 @@ from tamnat.bookings.models import Booking, BookingStatus, CancellationCause, Co
 from tamnat.media.service import NewFile
 from tamnat.money import SATANG_PER_BAHT
 from tamnat.phone import format_national_number
-from tamnat.reports.sales import match_bookings
+from tamnat.reports.sales import match_period
 from tamnat.reports.schemas import ReportParams
 from tamnat.reports.workbook import Cell, Sheet, write_workbook
 from tamnat.stores.models import Branch
@@ -146,7 +146,7 @@ def build_workbook(booking_rows: list[Any], wallet_rows: list[Any]) -> bytes:
 async def export_period(transaction: Transaction, store_id: UUID, params: ReportParams) -> NewFile:
     session = transaction.session
     start, end = params.interval
-    booking_rows = await session.exec(BOOKING_QUERY.where(match_bookings(store_id, params)))
+    booking_rows = await session.exec(BOOKING_QUERY.where(match_period(Booking, store_id, params)))
     wallet_rows = await session.exec(
         wallet_history.ENTRY_QUERY.where(
             WalletEntry.store_id == store_id, start <= ENTRY_TIME, end > ENTRY_TIME

@@ -13,11 +13,10 @@ from tamnat.schemas import SerialId
 from tamnat.topups.schemas import PendingTopup
 from tamnat.transaction import Transaction
 from tamnat.wallet.history import ENTRY_QUERY, build_entry_read, list_entries
-from tamnat.wallet.models import WalletEntry, WalletEntryStatus
+from tamnat.wallet.models import IS_REVIEWED, WalletEntry, WalletEntryStatus
 from tamnat.wallet.schemas import WalletEntryRead
 
 IS_PENDING = col(WalletEntry.status) == WalletEntryStatus.PENDING
-IS_REVIEWED = col(WalletEntry.status).in_([WalletEntryStatus.APPROVED, WalletEntryStatus.REJECTED])
 
 PENDING_QUERY: Any = (
     ENTRY_QUERY.add_columns(col(Booking.hold_expires_at))

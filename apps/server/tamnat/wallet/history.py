@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, TextClause
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 
@@ -36,7 +36,7 @@ def build_entry_read(
 
 
 async def list_entries(
-    transaction: Transaction, *conditions: ColumnElement[bool], params: PageParams
+    transaction: Transaction, *conditions: ColumnElement[bool] | TextClause, params: PageParams
 ) -> Page[WalletEntryRead]:
     statement = NEWEST_FIRST.select_page(ENTRY_QUERY.where(*conditions), params)
     rows = await transaction.session.exec(statement)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from tamnat.database import Table, build_enum_type
@@ -33,6 +33,10 @@ class WalletEntryStatus(StrEnum):
     DONE = auto()
 
 
+# Literal SQL, so that queries match the partial index.
+IS_REVIEWED = text("status IN ('approved', 'rejected')")
+
+
 def build_slip_index(column_name: str) -> Index:
     return Index(
         None, "store_id", column_name, unique=True, postgresql_where="status <> 'rejected'"
@@ -47,7 +51,13 @@ class WalletEntry(Table, table=True):
         UniqueConstraint("request_id", "store_id", "customer_id"),
         Index(None, "store_id", "customer_id", "id"),
         Index(None, "store_id", "status", "id"),
-        Index(None, "store_id", "settled_at"),
+        Index("ix_wallet_entries_reviewed", "store_id", "id", postgresql_where=IS_REVIEWED),
+        Index(
+            None,
+            "store_id",
+            "settled_at",
+            postgresql_include=["type", "amount_satang", "bonus_satang"],
+        ),
         build_slip_index("slip_hash"),
         build_slip_index("slip_reference"),
     )
