@@ -1,3 +1,4 @@
+import { TopupStatusNotice } from './TopupStatusNotice';
 import { Divider, Stack, SummaryRow } from '../../../components/ui';
 import { formatDateTime } from '../../../lib/dates';
 import { formatSatang, formatSatangChange } from '../../../lib/money';
@@ -13,6 +14,7 @@ export function EntrySummary({ entry }) {
   const isRejected = entry.status === 'rejected';
   return (
     <Stack gap="sm">
+      {entry.type === 'topup' && <TopupStatusNotice entry={entry} />}
       <SummaryRow label="เวลา" value={formatDateTime(entry.at)} />
       {entry.note !== '' && <SummaryRow label="รายละเอียด" value={entry.note} />}
       {entry.operatorName && <SummaryRow label="ทำรายการโดย" value={entry.operatorName} />}

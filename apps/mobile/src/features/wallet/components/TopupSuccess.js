@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EntrySummary } from './EntrySummary';
+import { useWalletEntriesQuery } from '../../../api/wallet';
+import { Avatar, Button, Card, Footer, ScrollBody, Stack, Text } from '../../../components/ui';
+import { sizes } from '../../../theme';
+
+export function TopupSuccess({ storeId, submittedEntry, hasHold }) {
+  const navigation = useNavigation();
+  // The store may review the slip while this screen is open.
+  const currentEntry = useWalletEntriesQuery(storeId).data?.find(
+    (entry) => entry.id === submittedEntry.id,
+  );
+  return (
+    <>
+      <ScrollBody>
+        <Stack padding="lg" gap="sm" align="center">
+          <Avatar icon="check-bold" tone="success" size={sizes.thumbnail} />
+          <Text role="heading" variant="title" align="center">
+            ส่งสลิปให้ร้านแล้ว
+          </Text>
+          <Text color="secondaryText" align="center">
+            เงินจะเข้ากระเป๋าเมื่อร้านอนุมัติ ไม่ต้องโอนซ้ำ
+          </Text>
+        </Stack>
+        <Card>
+          <EntrySummary entry={currentEntry ?? submittedEntry} />
+        </Card>
+      </ScrollBody>
+      <Footer>
+        <Button label={hasHold ? 'กลับไปที่การจอง' : 'เสร็จสิ้น'} onPress={navigation.goBack} />
+      </Footer>
+    </>
+  );
+}

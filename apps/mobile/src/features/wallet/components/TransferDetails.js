@@ -1,0 +1,45 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { PromptPayQr } from './PromptPayQr';
+import { ListCard, ListRow, TextLink } from '../../../components/ui';
+import { showToast } from '../../../state/toast';
+import { findBank, formatAccountNumber } from '../banks';
+import { formatPromptPayId } from '../promptPay';
+
+function CopyLink({ name, text }) {
+  async function copyText() {
+    const isCopied = await setStringAsync(text);
+    showToast(isCopied ? `คัดลอก${name}แล้ว` : `คัดลอก${name}ไม่สำเร็จ`);
+  }
+
+  return (
+    <TextLink icon="content-copy" label="คัดลอก" aria-label={`คัดลอก${name}`} onPress={copyText} />
+  );
+}
+
+/** `amountBaht` is undefined until the customer has chosen a valid amount. */
+export function TransferDetails({ settings, amountBaht }) {
+  const { bankCode, bankAccountNumber, bankAccountName, promptpayId } = settings;
+  return (
+    <ListCard>
+      {promptpayId && amountBaht && (
+        <PromptPayQr promptpayId={promptpayId} amountBaht={amountBaht} />
+      )}
+      <ListRow title={bankAccountName} subtitle="ชื่อบัญชี" />
+      {bankAccountNumber && (
+        <ListRow
+          title={formatAccountNumber(bankAccountNumber)}
+          subtitle={findBank(bankCode)?.name}
+          trailing={<CopyLink name="เลขบัญชี" text={bankAccountNumber} />}
+        />
+      )}
+      {promptpayId && (
+        <ListRow
+          title={formatPromptPayId(promptpayId)}
+          subtitle="พร้อมเพย์"
+          trailing={<CopyLink name="เลขพร้อมเพย์" text={promptpayId} />}
+        />
+      )}
+    </ListCard>
+  );
+}
