@@ -3,6 +3,7 @@ import { Button, ListCard, ListRow } from '../../../components/ui';
 import { formatNumber } from '../../../lib/numbers';
 import { joinParts } from '../../../lib/text';
 import { formatPoints } from '../points';
+import { formatStock } from '../rewards';
 
 function getAvailability({ stock, costPoints }, points) {
   if (stock === 0) {
@@ -11,8 +12,7 @@ function getAvailability({ stock, costPoints }, points) {
   if (points < costPoints) {
     return { label: 'แต้มไม่พอ', detail: `ขาดอีก ${formatNumber(costPoints - points)}` };
   }
-  const detail = stock !== null && `เหลือ ${formatNumber(stock)} สิทธิ์`;
-  return { label: 'แลก', detail, canRedeem: true };
+  return { label: 'แลก', detail: stock !== null && formatStock(stock), canRedeem: true };
 }
 
 export function RewardCard({ reward, points, onRedeem }) {

@@ -1,0 +1,61 @@
+import { useRewardsQuery } from '../../../../api/loyalty';
+import {
+  Button,
+  EmptyState,
+  Footer,
+  ListRow,
+  Pill,
+  QueryList,
+  Row,
+  Screen,
+} from '../../../../components/ui';
+import { joinParts } from '../../../../lib/text';
+import { RewardIcon } from '../../../loyalty/components/RewardIcon';
+import { formatPoints } from '../../../loyalty/points';
+import { formatStock } from '../../../loyalty/rewards';
+import { useWorkplace } from '../../workplace/useWorkplace';
+
+function RewardRow({ reward: { title, kind, costPoints, stock, active }, onPress }) {
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinParts(formatPoints(costPoints), stock > 0 && formatStock(stock))}
+      leading={<RewardIcon kind={kind} isAvailable={active && stock !== 0} />}
+      onPress={onPress}
+    >
+      <Row wrap gap="xs">
+        {!active && <Pill tone="neutral" label="ปิดการแลก" />}
+        {stock === 0 && <Pill tone="error" label="หมดแล้ว" />}
+      </Row>
+    </ListRow>
+  );
+}
+
+export function RewardSetupScreen({ navigation }) {
+  const { storeId } = useWorkplace();
+  const query = useRewardsQuery(storeId);
+  return (
+    <Screen title="ของรางวัล" updatedAt={query.dataUpdatedAt}>
+      <QueryList
+        isGrouped
+        query={query}
+        renderItem={(reward) => (
+          <RewardRow
+            reward={reward}
+            onPress={() => navigation.navigate('EditReward', { rewardId: reward.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="gift-outline"
+            title="ยังไม่มีของรางวัล"
+            message="เพิ่มส่วนลดหรือของแถม ให้ลูกค้าใช้แต้มแลกและกลับมาอีก"
+          />
+        }
+      />
+      <Footer>
+        <Button icon="plus" label="เพิ่มของรางวัล" onPress={() => navigation.navigate('EditReward')} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useReviewTopupMutation } from '../../../../api/topups';
+import { TextField, useZodForm } from '../../../../components/form';
+import { Button, Chip, ErrorNotice, Row } from '../../../../components/ui';
+import { reasonSchema } from '../../../../lib/validation';
+import { showToast } from '../../../../state/toast';
+import { useWorkplace } from '../../workplace/useWorkplace';
+
+const COMMON_REASONS = ['ไม่พบยอดเงินเข้า', 'ยอดเงินไม่ตรง', 'รูปสลิปไม่ชัด', 'โอนผิดบัญชี'];
+
+const schema = z.object({ reason: reasonSchema });
+
+export function RejectForm({ topup, onReviewed }) {
+  const { storeId } = useWorkplace();
+  const mutation = useReviewTopupMutation(storeId, topup.id, 'reject');
+  const { control, setValue, handleSubmit } = useZodForm(schema, { reason: '' });
+  const currentReason = useWatch({ control, name: 'reason' });
+
+  function handleRejected() {
+    showToast('แจ้งเหตุผลให้ลูกค้าแล้ว');
+    onReviewed();
+  }
+
+  return (
+    <>
+      <Row wrap role="radiogroup">
+        {COMMON_REASONS.map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            isSelected={reason === currentReason}
+            onPress={() => setValue('reason', reason, { shouldValidate: true })}
+          />
+        ))}
+      </Row>
+      <TextField
+        control={control}
+        name="reason"
+        label="เหตุผล"
+        placeholder="เลือกจากด้านบน หรือพิมพ์เอง"
+        hint="ลูกค้าจะเห็นเหตุผลนี้ และส่งสลิปใหม่ได้"
+      />
+      <ErrorNotice error={mutation.error} />
+      <Button
+        needsNetwork
+        variant="danger"
+        label="ยืนยันไม่อนุมัติ"
+        isLoading={mutation.isPending}
+        onPress={handleSubmit((body) => mutation.mutate(body, { onSuccess: handleRejected }))}
+      />
+    </>
+  );
+}

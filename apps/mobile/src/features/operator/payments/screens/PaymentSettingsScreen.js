@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { usePaymentSettingsQuery, useSavePaymentSettingsMutation } from '../../../../api/wallet';
+import { FormBody, TextField, useZodForm } from '../../../../components/form';
+import { QueryScreen } from '../../../../components/ui';
+import { showToast } from '../../../../state/toast';
+import { SettingsCard } from '../../loyalty/components/SettingsCard';
+import { useWorkplace } from '../../workplace/useWorkplace';
+import { BankAccountFields } from '../components/BankAccountFields';
+import { TierFields } from '../components/TierFields';
+import { paymentSettingsSchema, toFormValues } from '../paymentSettingsForm';
+
+function PaymentSettingsForm({ storeId, settings }) {
+  const navigation = useNavigation();
+  const form = useZodForm(paymentSettingsSchema, toFormValues(settings));
+  const mutation = useSavePaymentSettingsMutation(storeId);
+
+  function handleSaved() {
+    showToast('บันทึกการรับเงินแล้ว');
+    navigation.goBack();
+  }
+
+  return (
+    <FormBody
+      form={form}
+      mutation={mutation}
+      onSubmit={(body) => mutation.mutate(body, { onSuccess: handleSaved })}
+    >
+      <SettingsCard icon="bank-outline" title="บัญชีรับเงิน" description="ใช้พร้อมเพย์ บัญชีธนาคาร หรือทั้งคู่">
+        <BankAccountFields control={form.control} />
+      </SettingsCard>
+      <SettingsCard
+        icon="calendar-check-outline"
+        title="มัดจำ"
+        description="หักจากกระเป๋าเงินของลูกค้าตอนจอง"
+      >
+        <TextField
+          control={form.control}
+          name="depositBaht"
+          label="มัดจำต่อการจอง"
+          hint="ใส่ 0 หากไม่เก็บ ลูกค้าได้มัดจำคืนเมื่อยกเลิกก่อนนัดอย่างน้อย 2 ชั่วโมง"
+          unit="บาท"
+          inputMode="numeric"
+        />
+      </SettingsCard>
+      <SettingsCard
+        icon="gift-outline"
+        title="โบนัสเติมเงิน"
+        description="ลูกค้าได้โบนัสของขั้นสูงสุดที่ยอดเติมถึง"
+      >
+        <TierFields control={form.control} />
+      </SettingsCard>
+    </FormBody>
+  );
+}
+
+export function PaymentSettingsScreen() {
+  const { storeId } = useWorkplace();
+  return (
+    <QueryScreen query={usePaymentSettingsQuery(storeId)} title="การรับเงินและมัดจำ">
+      {(settings) => <PaymentSettingsForm storeId={storeId} settings={settings} />}
+    </QueryScreen>
+  );
+}
