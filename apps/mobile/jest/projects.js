@@ -5,7 +5,8 @@ function createPhoneProjects({ setupFilesAfterEnv = [], ...options } = {}) {
     preset: `jest-expo/${platform}`,
     testEnvironment: require.resolve('./environment'),
     resolver: 'react-native-worklets/jest/resolver.js',
-    // The bottom sheet is added to the preset's list, so that its worklets are compiled.
+    // As in Metro, the bottom sheet's worklets must be compiled from its source.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom))',
     ],
