@@ -25,9 +25,16 @@ function DiscardGuard({ hasUnsavedChanges }) {
 
 /**
  * The body and footer of a `Screen` that is a form. `onSubmit` receives the parsed values and
- * starts `mutation`. Leaving with unsaved changes asks first.
+ * starts `mutation`. Leaving with unsaved changes asks first, unless `isDraftStored`.
  */
-export function FormBody({ form, mutation, submitLabel = 'บันทึก', onSubmit, children }) {
+export function FormBody({
+  form,
+  mutation,
+  submitLabel = 'บันทึก',
+  isDraftStored,
+  onSubmit,
+  children,
+}) {
   const { isDirty, errors } = useFormState({ control: form.control });
   return (
     <>
@@ -46,7 +53,9 @@ export function FormBody({ form, mutation, submitLabel = 'บันทึก', o
           onPress={form.handleSubmit((values) => onSubmit(values))}
         />
       </Footer>
-      <DiscardGuard hasUnsavedChanges={isDirty && !mutation.isPending && !mutation.isSuccess} />
+      <DiscardGuard
+        hasUnsavedChanges={isDirty && !isDraftStored && !mutation.isPending && !mutation.isSuccess}
+      />
     </>
   );
 }
