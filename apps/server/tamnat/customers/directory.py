@@ -76,6 +76,8 @@ async def list_customers(
     statement = CUSTOMER_QUERY
     for term in split_search_terms(params.query):
         statement = statement.where(col(User.search_text).contains(term, autoescape=True))
+    if params.has_balance:
+        statement = statement.where(Wallet.balance_satang > 0)
     statement = RECENT_FIRST.select_page(statement, params)
     return RECENT_FIRST.build_page(await fetch_customers(transaction, store_id, statement), params)
 

@@ -38,6 +38,7 @@ class StoreAccount(ApiModel):
 
 class CustomerListParams(PageParams):
     query: SearchQuery = ""
+    has_balance: bool = Field(default=False, description="True omits empty wallets.")
 
 
 class CustomerRead(ApiModel):

@@ -56,6 +56,12 @@ async def test_store_sees_only_its_own_part_of_history(
     assert bookings["items"] == []
 
 
+async def test_has_balance_omits_empty_wallets(owner_client, store, account, other_account):
+    await other_account.request_balance_adjustment(1)
+
+    assert list_names(await list_customers(owner_client, store, hasBalance=True)) == ["แพร"]
+
+
 async def test_list_pages_most_recent_first(owner_client, store, clock, account, other_account):
     clock.advance_time(timedelta(minutes=1))
     await other_account.submit_topup()
