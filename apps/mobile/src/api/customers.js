@@ -1,8 +1,12 @@
-/** @import { Mutation, Query, Schemas } from './queries' */
+/**
+ * These queries refetch when their screen regains focus, since other screens change the customer.
+ * @import { Mutation, Query, Schemas } from './queries'
+ */
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { client } from './client';
-import { useApiMutation, useApiQuery, usePagedQuery } from './queries';
+import { invalidatePaths, useApiMutation, useApiQuery, usePagedQuery } from './queries';
 
 const getListPath = (storeId) => `/stores/${storeId}/customers`;
 
@@ -12,32 +16,35 @@ const getCustomerPath = (storeId, customerId) => `${getListPath(storeId)}/${cust
  * @param {string} query Part of a name or phone number; empty for every customer.
  * @returns {Query<Schemas['CustomerRead'][]>}
  */
-export function useCustomersQuery(storeId, query) {
+export function useCustomersQuery(storeId, query, { hasBalance = false } = {}) {
   return usePagedQuery(getListPath(storeId), {
-    params: { query },
+    params: { query, hasBalance },
     placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
   });
 }
 
 /** @returns {Query<Schemas['CustomerDetail']>} */
-export const useCustomerQuery = (storeId, customerId) =>
-  useApiQuery(getCustomerPath(storeId, customerId));
+export function useCustomerQuery(storeId, customerId) {
+  return useApiQuery(getCustomerPath(storeId, customerId), { subscribed: useIsFocused() });
+}
 
-/** @returns {Query<Schemas['BookingEntry'][]>} */
-export const useCustomerBookingsQuery = (storeId, customerId) =>
-  usePagedQuery(`${getCustomerPath(storeId, customerId)}/bookings`);
+/**
+ * @param {'bookings' | 'wallet-entries' | 'points-entries'} resource
+ * @returns {Query<Schemas['BookingEntry' | 'WalletEntryRead' | 'PointsEntryRead'][]>}
+ */
+export function useCustomerHistoryQuery(storeId, customerId, resource) {
+  const path = `${getCustomerPath(storeId, customerId)}/${resource}`;
+  return usePagedQuery(path, { subscribed: useIsFocused() });
+}
 
-/** @returns {Query<Schemas['WalletEntryRead'][]>} */
-export const useCustomerWalletEntriesQuery = (storeId, customerId) =>
-  usePagedQuery(`${getCustomerPath(storeId, customerId)}/wallet-entries`);
-
-/** @returns {Query<Schemas['PointsEntryRead'][]>} */
-export const useCustomerPointsEntriesQuery = (storeId, customerId) =>
-  usePagedQuery(`${getCustomerPath(storeId, customerId)}/points-entries`);
+/** Refetches a customer together with their histories. */
+export const invalidateCustomer = (storeId, customerId) =>
+  invalidatePaths([getCustomerPath(storeId, customerId)]);
 
 function useCustomerMutation(storeId, customerId, method, resource) {
   const url = `${getCustomerPath(storeId, customerId)}/${resource}`;
-  return useApiMutation((data) => client.request({ method, url, data }), [`/stores/${storeId}`]);
+  return useApiMutation((data) => client.request({ method, url, data }), [getListPath(storeId)]);
 }
 
 /** @returns {Mutation<Schemas['NoteWrite']>} */

@@ -1,3 +1,5 @@
+import { CloseStoreScreen } from './screens/CloseStoreScreen';
+import { ShopLinkScreen } from './screens/ShopLinkScreen';
 import { StoreScreen } from './screens/StoreScreen';
 
 export const storeTab = {
@@ -7,4 +9,7 @@ export const storeTab = {
   icon: 'storefront-outline',
 };
 
-export const dashboardRoutes = [];
+export const dashboardRoutes = [
+  { name: 'ShopLink', component: ShopLinkScreen },
+  { name: 'CloseStore', component: CloseStoreScreen },
+];

@@ -1,1 +1,3 @@
-export const reportRoutes = [];
+import { ReportsScreen } from './screens/ReportsScreen';
+
+export const reportRoutes = [{ name: 'Reports', component: ReportsScreen }];

@@ -1,15 +1,75 @@
-import { Button, Screen, ScrollBody, TabHeader } from '../../../../components/ui';
-import { useModeSwitch } from '../../../auth/useModeSwitch';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { invalidatePaths } from '../../../../api/queries';
+import { useOverviewQuery } from '../../../../api/reports';
+import {
+  IconButton,
+  QuerySection,
+  Row,
+  Screen,
+  ScrollBody,
+  TabHeader,
+  Text,
+  TextLink,
+} from '../../../../components/ui';
+import { NotificationBell } from '../../../notifications/components/NotificationBell';
+import { OverviewCards } from '../../reports/components/OverviewCards';
+import { ReportFilterSheet } from '../../reports/components/ReportFilterSheet';
+import { useReportFilter } from '../../reports/useReportFilter';
+import { SetupChecklist } from '../../setup/components/SetupChecklist';
 import { useWorkplace } from '../../workplace/useWorkplace';
+import { Shortcuts } from '../components/Shortcuts';
+import { StoreMenu } from '../components/StoreMenu';
+
+function SalesOverview({ storeId, params }) {
+  const query = useOverviewQuery(storeId, params);
+  return (
+    <QuerySection query={query}>{(overview) => <OverviewCards overview={overview} />}</QuerySection>
+  );
+}
 
 export function StoreScreen() {
-  const { store } = useWorkplace();
-  const { enterCustomerMode } = useModeSwitch();
+  const navigation = useNavigation();
+  const { storeId, store, staff, isOwner } = useWorkplace();
+  const filter = useReportFilter();
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  // Staff are never deleted, so a store without any has never had a booking.
+  const hasOverview = isOwner && staff.length > 0;
+
+  const actions = (
+    <Row gap="xs">
+      <IconButton
+        tone="primary"
+        icon="qrcode-scan"
+        label="สแกนคูปอง"
+        onPress={() => navigation.navigate('VoucherScan')}
+      />
+      <NotificationBell />
+    </Row>
+  );
+  const header = (
+    <TabHeader title={store.name} actions={actions}>
+      {hasOverview ? (
+        <TextLink
+          label={filter.label}
+          trailingIcon="chevron-down"
+          onPress={() => setIsFilterOpen(true)}
+        />
+      ) : (
+        <Text variant="caption">โหมดร้าน</Text>
+      )}
+    </TabHeader>
+  );
   return (
-    <Screen header={<TabHeader title={store.name} />}>
-      <ScrollBody>
-        <Button variant="outline" label="กลับไปโหมดลูกค้า" onPress={enterCustomerMode} />
+    <Screen header={header}>
+      <ScrollBody onRefresh={() => invalidatePaths([`/stores/${storeId}`])}>
+        <SetupChecklist />
+        {hasOverview && <SalesOverview storeId={storeId} params={filter.params} />}
+        <Shortcuts reportParams={{ period: filter.period, ...filter.params }} />
+        <StoreMenu />
       </ScrollBody>
+      {isFilterOpen && <ReportFilterSheet filter={filter} onClose={() => setIsFilterOpen(false)} />}
     </Screen>
   );
 }

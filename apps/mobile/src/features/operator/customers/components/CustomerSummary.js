@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { CustomerIdentity } from './CustomerIdentity';
+import { Button, Card, Divider, Pill, Row, Stack, Text, TextLink } from '../../../../components/ui';
+import { dialPhone } from '../../../../lib/externalLinks';
+import { formatSatang } from '../../../../lib/money';
+import { formatNumber } from '../../../../lib/numbers';
+import { LEVELS } from '../../../loyalty/levels';
+
+function Figure({ label, value, color }) {
+  return (
+    <Stack
+      accessible
+      role="summary"
+      aria-label={`${label} ${value}`}
+      align="center"
+      style={styles.cell}
+    >
+      <Text variant="section" color={color}>
+        {value}
+      </Text>
+      <Text variant="caption">{label}</Text>
+    </Stack>
+  );
+}
+
+function NoteCard({ customer: { customerId, note } }) {
+  const navigation = useNavigation();
+  return (
+    <Card gap="xs">
+      <Row wrap justify="space-between">
+        <Text variant="strong">โน้ตของร้าน</Text>
+        <TextLink
+          icon="pencil-outline"
+          label={note ? 'แก้ไขโน้ต' : 'เพิ่มโน้ต'}
+          onPress={() => navigation.navigate('CustomerNote', { customerId })}
+        />
+      </Row>
+      {note ? <Text>{note}</Text> : <Text variant="caption">จดสิ่งที่ลูกค้าชอบหรือแพ้ เห็นเฉพาะทีมงาน</Text>}
+    </Card>
+  );
+}
+
+export function CustomerSummary({ storeId, customer }) {
+  const navigation = useNavigation();
+  const { customerId, phone, visitCount, noShowCount, balanceSatang, membership } = customer;
+  return (
+    <>
+      <Card gap="md">
+        <CustomerIdentity customer={customer}>
+          <Pill {...LEVELS[membership.level]} />
+        </CustomerIdentity>
+        <Divider />
+        <Row wrap>
+          <Figure label="ใช้บริการ" value={formatNumber(visitCount)} />
+          <Figure
+            label="ไม่มาตามนัด"
+            value={formatNumber(noShowCount)}
+            color={noShowCount > 0 ? 'error' : 'heading'}
+          />
+          <Figure label="แต้ม" value={formatNumber(membership.points)} />
+          <Figure label="กระเป๋า" value={formatSatang(balanceSatang)} />
+        </Row>
+        <Row wrap>
+          <Button
+            isCompact
+            variant="outline"
+            icon="phone-outline"
+            label="โทร"
+            style={styles.cell}
+            onPress={() => dialPhone(phone)}
+          />
+          <Button
+            isCompact
+            variant="outline"
+            icon="chat-outline"
+            label="แชท"
+            style={styles.cell}
+            onPress={() => navigation.navigate('ChatThread', { storeId, customerId })}
+          />
+        </Row>
+      </Card>
+      <NoteCard customer={customer} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+});

@@ -1,0 +1,82 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { PermissionErrorNotice } from '../../../../components/PermissionErrorNotice';
+import { QrCode, useQrCodeSaving } from '../../../../components/QrCode';
+import {
+  Button,
+  Card,
+  Footer,
+  GradientCard,
+  Notice,
+  Row,
+  Screen,
+  ScrollBody,
+  Stack,
+  Text,
+  TextLink,
+} from '../../../../components/ui';
+import { showToast } from '../../../../state/toast';
+import { useShopLink } from '../../../store/useShopLink';
+import { useWorkplace } from '../../workplace/useWorkplace';
+
+const QR_CODE_SIZE = 216;
+
+export function ShopLinkScreen() {
+  const { store, branches } = useWorkplace();
+  const { url, shareLink } = useShopLink(store);
+  const [svgRef, saving] = useQrCodeSaving('tamnat-shop.png');
+
+  async function handleCopyPress() {
+    await setStringAsync(url);
+    showToast('คัดลอกลิงก์แล้ว');
+  }
+
+  return (
+    <Screen title="ลิงก์ร้าน">
+      <ScrollBody>
+        {!branches.some(({ isBookable }) => isBookable) && (
+          <Notice tone="warning">ลูกค้าจะจองจากลิงก์นี้ได้เมื่อตั้งค่าร้านครบแล้ว</Notice>
+        )}
+        <GradientCard>
+          <Stack align="center" gap="md">
+            <Text variant="section" color="onPrimary" align="center">
+              {store.name}
+            </Text>
+            <Card padding="sm">
+              <QrCode
+                value={url}
+                label={`QR สำหรับจองคิว ${store.name}`}
+                size={QR_CODE_SIZE}
+                svgRef={svgRef}
+              />
+            </Card>
+            <Text variant="label" color="action" align="center">
+              สแกนจองใน LINE ไม่ต้องติดตั้งแอป
+            </Text>
+          </Stack>
+        </GradientCard>
+        <PermissionErrorNotice error={saving.error} />
+        <Button
+          variant="outline"
+          icon="download"
+          label="บันทึกรูป QR ไว้พิมพ์"
+          isLoading={saving.isPending}
+          onPress={saving.mutate}
+        />
+        <Card>
+          <Row wrap justify="space-between">
+            <Text variant="strong">ลิงก์สำหรับจอง</Text>
+            <TextLink icon="content-copy" label="คัดลอก" onPress={handleCopyPress} />
+          </Row>
+          <Text selectable variant="caption" color="primary">
+            {url}
+          </Text>
+          <Text variant="caption">วางไว้ใน LINE หรือเพจของร้าน ให้ลูกค้าจองเองได้ทุกเวลา</Text>
+        </Card>
+      </ScrollBody>
+      <Footer>
+        <Button icon="share-variant-outline" label="แชร์ลิงก์" onPress={shareLink} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { ChangePill } from './ChangePill';
+import { SalesChart } from './SalesChart';
+import { Card, Row, Sheet, Stack, SummaryRow, Text, TextLink } from '../../../../components/ui';
+import { formatSatang } from '../../../../lib/money';
+import { formatPercentage } from '../percentages';
+import { buildSalesSeries } from '../salesSeries';
+
+export function SalesCard({ overview }) {
+  const [isTableOpen, setIsTableOpen] = useState(false);
+  const series = buildSalesSeries(overview);
+  const previousSatang = overview.previousTotals.salesSatang;
+  const changeSatang = overview.totals.salesSatang - previousSatang;
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Stack accessible role="summary">
+          <Text variant="caption">ยอดขาย</Text>
+          <Text variant="title">{formatSatang(overview.totals.salesSatang)}</Text>
+        </Stack>
+        {previousSatang > 0 && (
+          <ChangePill
+            change={changeSatang}
+            label={formatPercentage(Math.abs(changeSatang), previousSatang)}
+          />
+        )}
+      </Row>
+      <SalesChart series={series} />
+      <Row wrap justify="space-between">
+        <Text variant="caption">ช่วงก่อนหน้า {formatSatang(previousSatang)}</Text>
+        <TextLink icon="table" label="ดูตาราง" onPress={() => setIsTableOpen(true)} />
+      </Row>
+      {isTableOpen && (
+        <Sheet title={series.title} onClose={() => setIsTableOpen(false)}>
+          {series.bars.map(({ label, salesSatang }) => (
+            <SummaryRow key={label} label={label} value={formatSatang(salesSatang)} />
+          ))}
+        </Sheet>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Divider, Row, Stack, Text } from '../../../../components/ui';
+import { getToday } from '../../../../lib/dates';
+import { formatSatang } from '../../../../lib/money';
+import { joinParts } from '../../../../lib/text';
+import { colors, radii, sizes } from '../../../../theme';
+import { calculatePercentage } from '../percentages';
+
+const PLOT_HEIGHT = 96;
+const EMPTY_BAR_HEIGHT = 3;
+
+function Bar({ bar, peakSatang }) {
+  const height = `${calculatePercentage(bar.salesSatang, peakSatang)}%`;
+  return (
+    <Stack grow align="center" gap="xs">
+      <View style={styles.column}>
+        <View
+          style={[
+            styles.bar,
+            bar.salesSatang === 0 && styles.emptyBar,
+            bar.lastDate === getToday() && styles.currentBar,
+            { height },
+          ]}
+        />
+      </View>
+      {bar.tick && (
+        <View style={styles.tick}>
+          <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
+            {bar.tick}
+          </Text>
+        </View>
+      )}
+    </Stack>
+  );
+}
+
+/** `series` comes from `buildSalesSeries`. */
+export function SalesChart({ series: { title, bars } }) {
+  const peakSatang = Math.max(...bars.map(({ salesSatang }) => salesSatang));
+  const peakBar = bars.find(({ salesSatang }) => salesSatang === peakSatang);
+  const summary =
+    peakSatang > 0
+      ? joinParts(`สูงสุด ${formatSatang(peakSatang)}`, peakBar.label)
+      : 'ยังไม่มียอดขายในช่วงนี้';
+  return (
+    <Stack accessible role="img" aria-label={`กราฟ${title} ${summary}`} gap="xs">
+      <Row>
+        <Text variant="caption">{summary}</Text>
+        <Stack grow>
+          <Divider />
+        </Stack>
+      </Row>
+      <Row gap="none" align="flex-start">
+        {bars.map((bar) => (
+          <Bar key={bar.firstDate} bar={bar} peakSatang={peakSatang} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    justifyContent: 'flex-end',
+    width: '68%',
+    maxWidth: sizes.thumbnail,
+    height: PLOT_HEIGHT,
+  },
+  bar: { minHeight: EMPTY_BAR_HEIGHT, borderRadius: radii.sm / 2, backgroundColor: colors.primary },
+  emptyBar: { backgroundColor: colors.outlineStrong },
+  currentBar: { backgroundColor: colors.action },
+  // Wider than a narrow bar: it extends under the neighbours, which have no tick.
+  tick: { width: sizes.thumbnail },
+});
