@@ -61,9 +61,10 @@ export function SlotPicker({
   const slotsQuery = useSlotsQuery(source, day?.date);
   useSlotsSubscription(source.branchId);
 
+  const chosenStart = choice.staffId === source.staffId ? choice.start : null;
   // Someone else can take the chosen time while the grid is open.
-  const start = slotsQuery.data?.starts.includes(choice.start) ? choice.start : null;
-  const lostSlotError = choice.start && !start ? { code: 'slot_taken' } : null;
+  const start = slotsQuery.data?.starts.includes(chosenStart) ? chosenStart : null;
+  const lostSlotError = chosenStart && !start ? { code: 'slot_taken' } : null;
   const isErrorOutdated = start !== null && isSlotError(error);
 
   function renderSlots({ starts }) {
@@ -73,7 +74,9 @@ export function SlotPicker({
           date={day.date}
           starts={starts}
           value={start}
-          onChange={(newStart) => setChoice({ date: day.date, start: newStart })}
+          onChange={(newStart) =>
+            setChoice({ date: day.date, start: newStart, staffId: source.staffId })
+          }
         />
       );
     }

@@ -1,11 +1,8 @@
-import { Avatar, ListCard, ListRow, TextLink } from '../../../components/ui';
-import { formatMinutes } from '../../../lib/dates';
 import { formatServicePrice } from '../../../lib/money';
-import { joinParts } from '../../../lib/text';
 import { BookingStep } from '../components/BookingStep';
+import { SelectionCard } from '../components/SelectionCard';
 import { SlotPicker } from '../components/SlotPicker';
 import { WaitlistOffer } from '../components/WaitlistOffer';
-import { ANY_STAFF_LABEL } from '../shopSelection';
 
 /** `date` opens the strip on that day. `errorCode` is why the summary sent the user back. */
 export function BookTimeScreen({ navigation, route }) {
@@ -31,24 +28,11 @@ export function BookTimeScreen({ navigation, route }) {
           renderFullDay={(fullDate) => <WaitlistOffer choice={{ ...source, date: fullDate }} />}
           onSubmit={handleSubmit}
         >
-          <ListCard>
-            <ListRow
-              title={service.name}
-              subtitle={joinParts(
-                staff?.name ?? ANY_STAFF_LABEL,
-                formatMinutes(service.durationMin),
-              )}
-              leading={
-                staff ? <Avatar name={staff.name} /> : <Avatar icon="account-group-outline" />
-              }
-              trailing={
-                <TextLink
-                  label="เปลี่ยน"
-                  onPress={() => navigation.popTo('BookStaff', { storeId, branchId, serviceId })}
-                />
-              }
-            />
-          </ListCard>
+          <SelectionCard
+            service={service}
+            staff={staff}
+            onChangePress={() => navigation.popTo('BookStaff', { storeId, branchId, serviceId })}
+          />
         </SlotPicker>
       )}
     </BookingStep>

@@ -1,1 +1,8 @@
-export const queueTab = null;
+import { QueueScreen } from './screens/QueueScreen';
+
+export const queueTab = {
+  name: 'Queue',
+  component: QueueScreen,
+  label: 'คิววันนี้',
+  icon: 'format-list-numbered',
+};

@@ -1,0 +1,57 @@
+import { useController, useWatch } from 'react-hook-form';
+
+import { CustomerFields } from './CustomerFields';
+import { FormBody, SelectField } from '../../../../components/form';
+import { SegmentedControl, Text } from '../../../../components/ui';
+import { joinParts } from '../../../../lib/text';
+import { ANY_STAFF_LABEL, describeService } from '../../../booking/shopSelection';
+import { useWorkplace } from '../../workplace/useWorkplace';
+import { listChoices } from '../bookingForm';
+
+const SOURCE_OPTIONS = [
+  { value: 'walk_in', label: 'มาที่ร้านตอนนี้' },
+  { value: 'phone', label: 'จองล่วงหน้า' },
+];
+
+export function BookingDetailsStep({ form, mutation, onSubmit }) {
+  const workplace = useWorkplace();
+  const { control } = form;
+  const { value: source, onChange: setSource } = useController({ control, name: 'source' }).field;
+  const [serviceId, staffId] = useWatch({ control, name: ['serviceId', 'staffId'] });
+  const { services, staffList } = listChoices(workplace, { serviceId, staffId });
+  const isWalkIn = source === 'walk_in';
+  return (
+    <FormBody
+      form={form}
+      mutation={mutation}
+      submitLabel={isWalkIn ? 'เพิ่มเข้าคิว' : 'เลือกวันและเวลา'}
+      onSubmit={onSubmit}
+    >
+      <SegmentedControl options={SOURCE_OPTIONS} value={source} onChange={setSource} />
+      <Text variant="caption" align="center">
+        {joinParts(workplace.branch.name, isWalkIn ? 'ได้เวลาว่างที่เร็วที่สุด' : 'ไม่เก็บมัดจำ')}
+      </Text>
+      <CustomerFields form={form} />
+      <SelectField
+        control={control}
+        name="serviceId"
+        label="บริการ"
+        placeholder="เลือกบริการ"
+        options={services.map((service) => ({
+          value: service.id,
+          label: service.name,
+          detail: describeService(service),
+        }))}
+      />
+      <SelectField
+        control={control}
+        name="staffId"
+        label="ผู้ให้บริการ"
+        options={[
+          { value: null, label: ANY_STAFF_LABEL },
+          ...staffList.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+      />
+    </FormBody>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { useBookingActionMutation } from '../../../../api/bookings';
+import { Button, Row } from '../../../../components/ui';
+import { playSuccessHaptic } from '../../../../lib/haptics';
+import { formatCustomerName } from '../../../../lib/text';
+import { showErrorToast, showToast } from '../../../../state/toast';
+
+const QUEUE_ACTIONS = ['check_in', 'call', 'complete', 'mark_no_show', 'pay_deposit'];
+
+export const hasQueueButtons = ({ actions }) =>
+  actions.some((action) => QUEUE_ACTIONS.includes(action));
+
+/** A button that shares the width of a wrapping `Row`. */
+export function RowButton(props) {
+  return <Button isCompact needsNetwork style={styles.button} {...props} />;
+}
+
+/** Applies `action` without confirmation. `describeResult` receives the updated booking. */
+function TransitionButton({ entry, action, describeResult, ...buttonProps }) {
+  const mutation = useBookingActionMutation(entry, action);
+
+  function handleSuccess(booking) {
+    playSuccessHaptic();
+    showToast(describeResult(booking));
+  }
+
+  // The socket event can unmount this button before the response, which drops mutate's callbacks.
+  const applyAction = () => mutation.mutateAsync().then(handleSuccess, showErrorToast);
+  return (
+    <RowButton
+      isLoading={mutation.isPending || mutation.isSuccess}
+      onPress={applyAction}
+      {...buttonProps}
+    />
+  );
+}
+
+/** The next steps of `entry` through the queue. `onOpen` receives a `BookingOverlay` name. */
+export function QueueButtons({ entry, onOpen }) {
+  const navigation = useNavigation();
+  const { actions } = entry;
+  const customerName = formatCustomerName(entry.customerName);
+  const isCalled = entry.status === 'called';
+  return (
+    <Row wrap>
+      {actions.includes('pay_deposit') && (
+        <RowButton
+          variant="outline"
+          label="ดูสลิปที่รอตรวจ"
+          onPress={() => navigation.navigate('OperatorTabs', { screen: 'Slips' }, { pop: true })}
+        />
+      )}
+      {actions.includes('check_in') && (
+        <TransitionButton
+          entry={entry}
+          action="check_in"
+          variant="outline"
+          label="เช็กอิน"
+          describeResult={({ queueNo }) => `${customerName} ได้คิวที่ ${queueNo}`}
+        />
+      )}
+      {actions.includes('call') && (
+        <TransitionButton
+          entry={entry}
+          action="call"
+          icon="bullhorn-outline"
+          label="เรียกคิว"
+          describeResult={({ queueNo }) => `เรียกคิวที่ ${queueNo} ${customerName} แล้ว`}
+        />
+      )}
+      {actions.includes('complete') && !actions.includes('call') && (
+        <RowButton
+          variant={isCalled ? 'primary' : 'outline'}
+          label="เสร็จสิ้นและคิดเงิน"
+          onPress={() => onOpen('checkout')}
+        />
+      )}
+      {actions.includes('mark_no_show') && !isCalled && (
+        <RowButton variant="dangerOutline" label="ไม่มาตามนัด" onPress={() => onOpen('noShow')} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

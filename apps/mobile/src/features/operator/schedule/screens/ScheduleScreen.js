@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useQueueQuery } from '../../../../api/queue';
+import { useScheduleQuery } from '../../../../api/schedule';
+import {
+  EmptyState,
+  QueryPlaceholder,
+  RefetchErrorNotice,
+  Screen,
+  ScrollBody,
+  Stack,
+  TabHeader,
+} from '../../../../components/ui';
+import { shiftDate } from '../../../../lib/dates';
+import { useSlotsSubscription } from '../../../../realtime/useSlotsSubscription';
+import { spacing } from '../../../../theme';
+import { useWorkplace } from '../../workplace/useWorkplace';
+import { BranchTabHeader } from '../components/BranchTabHeader';
+import { ConflictsNotice } from '../components/ConflictsNotice';
+import { DateNavigator } from '../components/DateNavigator';
+import { ScheduleGrid } from '../components/ScheduleGrid';
+import { UnbookableState } from '../components/UnbookableState';
+
+const TITLE = 'ตารางนัด';
+
+const hasGrid = ({ staff, openIntervals, entries }) =>
+  staff.length > 0 && openIntervals.length + entries.length > 0;
+
+function GridPlaceholder({ query, onNextDayPress }) {
+  if (!query.data) {
+    return <QueryPlaceholder query={query} />;
+  }
+  if (query.data.staff.length === 0) {
+    return <UnbookableState />;
+  }
+  return (
+    <EmptyState
+      icon="store-clock-outline"
+      title="ร้านปิดในวันที่เลือก"
+      message="ไม่มีนัด และลูกค้าจองไม่ได้"
+      action={{ label: 'ดูวันถัดไป', variant: 'outline', onPress: onNextDayPress }}
+    />
+  );
+}
+
+function BranchSchedule({ branch }) {
+  const navigation = useNavigation();
+  // The queue is polled, so its business date advances on a phone that stays open overnight.
+  const today = useQueueQuery(branch.id).data?.businessDate ?? branch.businessDate;
+  const [otherDate, setOtherDate] = useState(null);
+  const date = otherDate ?? today;
+  const query = useScheduleQuery(branch.id, date);
+  useSlotsSubscription(branch.id);
+
+  const selectDate = (newDate) => setOtherDate(newDate === today ? null : newDate);
+  const addBooking = (params) => navigation.navigate('AddBooking', { date, ...params });
+  return (
+    <Screen
+      header={<BranchTabHeader title={TITLE} addLabel="เพิ่มนัด" onAddPress={addBooking} />}
+      updatedAt={query.dataUpdatedAt}
+    >
+      <Stack gap="sm" style={styles.controls}>
+        <DateNavigator value={date} today={today} onChange={selectDate} />
+        <ConflictsNotice branchId={branch.id} />
+        <RefetchErrorNotice query={query} />
+      </Stack>
+      {query.data && hasGrid(query.data) ? (
+        <ScheduleGrid
+          key={`${branch.id}/${date}`}
+          schedule={query.data}
+          onRefresh={query.refetch}
+          onFreeTimePress={(staffId) => addBooking({ staffId })}
+        />
+      ) : (
+        <ScrollBody onRefresh={query.refetch}>
+          <GridPlaceholder query={query} onNextDayPress={() => selectDate(shiftDate(date, 1))} />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
+
+export function ScheduleScreen() {
+  const { branch } = useWorkplace();
+  return branch ? (
+    <BranchSchedule branch={branch} />
+  ) : (
+    <Screen header={<TabHeader title={TITLE} />}>
+      <ScrollBody>
+        <UnbookableState />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
