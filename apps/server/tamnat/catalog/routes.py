@@ -2,7 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from tamnat.catalog import service, time_off, views
+from tamnat.accounts.dependencies import CurrentUser
+from tamnat.catalog import onboarding, service, time_off, views
 from tamnat.catalog.schemas import (
     ServiceSetup,
     ServiceWrite,
@@ -13,9 +14,20 @@ from tamnat.catalog.schemas import (
     TimeOffRead,
 )
 from tamnat.stores.access import BranchOperator, Operator
+from tamnat.stores.schemas import StoreRead
+from tamnat.stores.views import build_store_read
 from tamnat.transaction import RequestTransaction
 
 router = APIRouter(tags=["catalog"])
+
+
+@router.get("/me/unfinished-store")
+async def find_unfinished_store(
+    transaction: RequestTransaction, user: CurrentUser
+) -> StoreRead | None:
+    """Returns the user's own store that has no staff yet, so that its first run can resume."""
+    store = await onboarding.find_unfinished_store(transaction, user.id)
+    return None if store is None else build_store_read(transaction, store)
 
 
 @router.get("/stores/{store_id}/setup")
