@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Avatar, Card, ListRow, Pill, Row, RowGroup, Stack, Text } from '../../../../components/ui';
 import { useWorkplace } from '../../workplace/useWorkplace';
+import { isActive } from '../catalog';
 
-const isActive = ({ active }) => active;
-
-/** A task leads to an empty form, or to the list if its rows exist and only need changing. */
+/** A task leads to its first-run step, or to the list if its rows exist and only need changing. */
 function listTasks({ branches, services, staff }) {
   return [
     {
@@ -13,7 +12,7 @@ function listTasks({ branches, services, staff }) {
       icon: 'map-marker-outline',
       isDone: branches.some(isActive),
       ...(branches.length === 0
-        ? { subtitle: 'ที่ตั้ง เบอร์โทร และเวลาทำการ', routeName: 'EditBranch' }
+        ? { subtitle: 'ที่ตั้ง เบอร์โทร และเวลาเปิด-ปิด', routeName: 'FirstBranch' }
         : { subtitle: 'เปิดใช้งานอย่างน้อย 1 สาขา', routeName: 'Branches' }),
     },
     {
@@ -21,15 +20,16 @@ function listTasks({ branches, services, staff }) {
       icon: 'tag-outline',
       isDone: services.some(isActive),
       ...(services.length === 0
-        ? { subtitle: 'ชื่อ ราคา และระยะเวลา', routeName: 'EditService' }
+        ? { subtitle: 'ชื่อ ราคา และระยะเวลา', routeName: 'FirstService' }
         : { subtitle: 'เปิดใช้งานอย่างน้อย 1 บริการ', routeName: 'Services' }),
     },
     {
       title: 'เพิ่มผู้ให้บริการ',
       icon: 'account-outline',
+      // Together with the other two, this task makes a branch bookable and hides the checklist.
       isDone: false,
       ...(staff.length === 0
-        ? { subtitle: 'คนที่ลูกค้าเลือกจองได้', routeName: 'EditStaff' }
+        ? { subtitle: 'คนที่ลูกค้าเลือกจองได้', routeName: 'FirstStaff' }
         : { subtitle: 'ต้องมีคนที่เปิดใช้งานและเลือกบริการแล้ว', routeName: 'StaffList' }),
     },
   ];
@@ -71,7 +71,7 @@ export function SetupChecklist() {
               title={title}
               subtitle={subtitle}
               leading={<Avatar icon={icon} />}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={() => navigation.navigate(routeName, { storeId: workplace.storeId })}
             />
           ),
         )}
