@@ -9,40 +9,10 @@
  */
 import { useNavigation } from '@react-navigation/native';
 
+import { KINDS } from './kinds';
 import { useMarkNotificationsReadMutation } from '../../api/notifications';
 import { useOperatorSelectionStore } from '../../state/operatorSelection';
 import { useModeSwitch } from '../auth/useModeSwitch';
-
-const getBookingDestination = ({ bookingId }) => ({
-  screen: 'BookingDetail',
-  params: { bookingId },
-});
-
-/** A destination with `operatorTab` is in operator mode, and its `screen` opens above that tab. */
-const DESTINATION_GETTERS_BY_KIND = {
-  reminder: getBookingDestination,
-  queue: getBookingDestination,
-  booking: getBookingDestination,
-  waitlist: ({ storeId, branchId, serviceId, staffId, businessDate }) => ({
-    screen: 'BookTime',
-    params: { storeId, branchId, serviceId, date: businessDate, ...(staffId && { staffId }) },
-  }),
-  wallet: ({ storeId }) => ({ screen: 'StoreAccount', params: { storeId, tab: 'wallet' } }),
-  membership: ({ storeId }) => ({ screen: 'StoreAccount', params: { storeId, tab: 'membership' } }),
-  promotion: ({ storeId }) => ({ screen: 'Shop', params: { storeId } }),
-  review_reply: ({ storeId }) => ({ screen: 'Reviews', params: { storeId } }),
-  chat_message: ({ storeId, customerId }) => ({
-    screen: 'ChatThread',
-    params: { storeId, customerId },
-  }),
-  store_booking: ({ bookingId }) => ({
-    operatorTab: 'Queue',
-    screen: 'OperatorBooking',
-    params: { bookingId },
-  }),
-  store_topup: () => ({ operatorTab: 'Slips' }),
-  store_review: () => ({ operatorTab: 'Store', screen: 'StoreReviews' }),
-};
 
 /** @returns {(data: AlertData) => void} Opens the subject, and marks its inbox row as read. */
 export function useOpenSubject() {
@@ -63,7 +33,7 @@ export function useOpenSubject() {
     if (id) {
       readMarking.mutate({ notificationId: id });
     }
-    const destination = DESTINATION_GETTERS_BY_KIND[kind](subject);
+    const destination = KINDS[kind].getDestination(subject);
     if (destination.operatorTab) {
       openOperatorDestination(subject, destination);
     } else {

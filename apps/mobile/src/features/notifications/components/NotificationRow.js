@@ -4,20 +4,7 @@ import { Avatar, Row, Stack, Text, Touchable } from '../../../components/ui';
 import { formatDateTime } from '../../../lib/dates';
 import { joinParts } from '../../../lib/text';
 import { colors, radii, spacing } from '../../../theme';
-
-const AVATARS_BY_KIND = {
-  reminder: { icon: 'alarm', tone: 'warning' },
-  queue: { icon: 'bullhorn-outline', tone: 'primary' },
-  booking: { icon: 'calendar-check-outline', tone: 'primary' },
-  waitlist: { icon: 'calendar-clock-outline', tone: 'success' },
-  wallet: { icon: 'wallet-outline', tone: 'success' },
-  membership: { icon: 'crown-outline', tone: 'warning' },
-  promotion: { icon: 'tag-outline', tone: 'warning' },
-  review_reply: { icon: 'message-reply-text-outline', tone: 'primary' },
-  store_booking: { icon: 'storefront-outline', tone: 'primary' },
-  store_topup: { icon: 'receipt-text-check-outline', tone: 'success' },
-  store_review: { icon: 'star-outline', tone: 'warning' },
-};
+import { KINDS } from '../kinds';
 
 export function NotificationRow({ notification, onPress }) {
   const { kind, title, body, createdAt, readAt } = notification;
@@ -26,7 +13,7 @@ export function NotificationRow({ notification, onPress }) {
   return (
     <Touchable aria-label={joinParts(isUnread && 'ยังไม่อ่าน', title, body, time)} onPress={onPress}>
       <Row gap="md" align="flex-start" style={styles.row}>
-        <Avatar {...AVATARS_BY_KIND[kind]} />
+        <Avatar icon={KINDS[kind].icon} tone={KINDS[kind].tone} />
         <Stack grow>
           <Row align="flex-start">
             <Text grow variant={isUnread ? 'strong' : 'body'}>

@@ -46,7 +46,7 @@ export function NotificationsScreen({ navigation }) {
             icon="bell-outline"
             title="ยังไม่มีการแจ้งเตือน"
             message="เราจะแจ้งเรื่องนัด คิว และโปรโมชันที่นี่"
-            action={{ ...settingsAction, variant: 'outline' }}
+            action={{ ...settingsAction, label: 'เลือกเรื่องที่จะรับแจ้ง', variant: 'outline' }}
           />
         }
       />

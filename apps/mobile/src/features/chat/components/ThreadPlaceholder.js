@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { QueryPlaceholder, Stack } from '../../../components/ui';
+import { colors, radii, sizes } from '../../../theme';
+
+const BUBBLE_LAYOUTS = [
+  { alignSelf: 'flex-end', width: '55%' },
+  { alignSelf: 'flex-start', width: '75%' },
+  { alignSelf: 'flex-start', width: '45%' },
+  { alignSelf: 'flex-end', width: '65%' },
+];
+
+/** A `QueryPlaceholder` whose skeleton has the shape of a conversation. */
+export function ThreadPlaceholder({ query }) {
+  if (!query.isLoading) {
+    return <QueryPlaceholder query={query} />;
+  }
+  return (
+    <Stack accessible role="progressbar" aria-label="กำลังโหลด" gap="md">
+      {BUBBLE_LAYOUTS.map((layout) => (
+        <View key={layout.width} style={[styles.bubble, layout]} />
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: { height: sizes.avatar, borderRadius: radii.lg, backgroundColor: colors.surfaceMuted },
+});
