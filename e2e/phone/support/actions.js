@@ -1,8 +1,8 @@
 /** What a user does. Each action waits for its target to appear. */
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 export async function pressButton(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export const pressTab = (name) => pressButton(name, 'tab');

@@ -6,14 +6,16 @@ import { createFakePushService } from '@tamnat/dev/standIns/pushService';
 import { App } from '@tamnat/mobile/src/App';
 import { queryClient } from '@tamnat/mobile/src/api/queryClient';
 import { endSession } from '@tamnat/mobile/src/features/auth/session';
+// Loaded now, so that compiling it does not count against a test's timeout.
+import '@tamnat/mobile/src/navigation/OperatorNavigator';
 import { setOperatorMode } from '@tamnat/mobile/src/state/operatorSelection';
 import { setUser } from '@tamnat/mobile/src/state/session';
 import { cleanup, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { networkLink } from './networkLink';
 import { setDeviceTime } from '../../support/clock';
 import { TestServer } from '../../support/server';
-import { networkLink } from './networkLink';
 
 export const server = new TestServer();
 

@@ -30,6 +30,7 @@
  * @property {() => Promise<PermissionStatus>} pushService.getPermissionStatus
  * @property {(listener: (notification: object) => void) => () => void} pushService.onReceive
  * @property {(alert: Alert) => Promise<void>} pushService.displayAlert Needs permission.
+ * @property {() => Promise<void>} pushService.dismissAlerts
  * @property {(listener: (data: object) => void) => () => void} pushService.onAlertPress
  *
  * @property {object} localReminders
