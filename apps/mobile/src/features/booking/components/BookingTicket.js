@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { GradientCard, Pill, Row, Stack, Text } from '../../../components/ui';
 import { formatFullDate, formatMinutes, formatTime } from '../../../lib/dates';
-import { useCurrentTime } from '../../../lib/useCurrentTime';
+import { useCountdown } from '../../../lib/useCountdown';
 import { colors, gradients, spacing } from '../../../theme';
 import { STATUS_PILLS } from '../statuses';
 
@@ -62,10 +62,7 @@ function QueueFigures({ booking: { queueNo, queue, staffName } }) {
 }
 
 function HoldCountdown({ booking }) {
-  const remainingMs = Date.parse(booking.holdExpiresAt) - useCurrentTime(1000);
-  const seconds = Math.max(0, Math.floor(remainingMs / 1000));
-  const value = `${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')} นาที`;
-  return <Figure caption="เราเก็บเวลานี้ไว้ให้อีก" value={value} />;
+  return <Figure caption="เราเก็บเวลานี้ไว้ให้อีก" value={useCountdown(booking.holdExpiresAt)} />;
 }
 
 function StartTime({ booking: { start } }) {

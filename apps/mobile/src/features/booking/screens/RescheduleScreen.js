@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useBookingActionMutation, useBookingQuery } from '../../../api/bookings';
 import { Avatar, ListCard, ListRow, QueryScreen } from '../../../components/ui';
@@ -6,11 +7,12 @@ import { formatDateTime } from '../../../lib/dates';
 import { playSuccessHaptic } from '../../../lib/haptics';
 import { showToast } from '../../../state/toast';
 import { SlotPicker } from '../components/SlotPicker';
+import { StaffChips } from '../components/StaffChips';
 
 function ReschedulePicker({ booking }) {
   const navigation = useNavigation();
   const mutation = useBookingActionMutation(booking, 'reschedule');
-  const staffId = booking.isAnyStaff ? undefined : booking.staffId;
+  const [staffId, setStaffId] = useState(booking.isAnyStaff ? null : booking.staffId);
 
   function handleSuccess() {
     playSuccessHaptic();
@@ -36,6 +38,11 @@ function ReschedulePicker({ booking }) {
           leading={<Avatar icon="calendar-edit-outline" />}
         />
       </ListCard>
+      <StaffChips
+        staffList={[{ id: booking.staffId, name: booking.staffName }]}
+        value={staffId}
+        onChange={setStaffId}
+      />
     </SlotPicker>
   );
 }

@@ -7,11 +7,11 @@ import { Card, Notice, QueryScreen } from '../../../../components/ui';
 import { formatDateTime } from '../../../../lib/dates';
 import { joinParts } from '../../../../lib/text';
 import { SlotPicker } from '../../../booking/components/SlotPicker';
+import { StaffChips } from '../../../booking/components/StaffChips';
 import { listQualifiedStaff } from '../../../booking/shopSelection';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { ChangeConfirmation } from '../components/ChangeConfirmation';
 import { EntrySummary } from '../components/EntrySummary';
-import { StaffChips } from '../components/StaffChips';
 
 function MovePicker({ booking }) {
   const navigation = useNavigation();

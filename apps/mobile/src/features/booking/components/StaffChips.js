@@ -1,5 +1,5 @@
-import { Chip, HorizontalScroll } from '../../../../components/ui';
-import { ANY_STAFF_LABEL } from '../../../booking/shopSelection';
+import { Chip, HorizontalScroll } from '../../../components/ui';
+import { ANY_STAFF_LABEL } from '../shopSelection';
 
 /** A null `value` is any of `staffList`. */
 export function StaffChips({ staffList, value, onChange }) {
