@@ -10,7 +10,7 @@ const omitCallAction = (entry) => ({
   actions: entry.actions.filter((action) => action !== 'call'),
 });
 
-export function QueueCard({ entry, isOverdue, onOpen }) {
+export function QueueCard({ entry, isOverdue, hasEntryAhead, onOpen }) {
   if (!isBookingActive(entry)) {
     return (
       <Card padding="md">
@@ -20,7 +20,11 @@ export function QueueCard({ entry, isOverdue, onOpen }) {
   }
   return (
     <EntryCard entry={entry} hasDate={isOverdue} onOpen={onOpen}>
-      <QueueButtons entry={isOverdue ? omitCallAction(entry) : entry} onOpen={onOpen} />
+      <QueueButtons
+        entry={isOverdue ? omitCallAction(entry) : entry}
+        hasEntryAhead={hasEntryAhead}
+        onOpen={onOpen}
+      />
     </EntryCard>
   );
 }

@@ -68,6 +68,9 @@ export function QueueList({ query, emptyState, onOpen }) {
         <View style={styles.item}>
           <QueueCard
             entry={entry}
+            hasEntryAhead={
+              groups.waiting.find(({ staffId }) => staffId === entry.staffId) !== entry
+            }
             isOverdue={entry.businessDate < businessDate}
             onOpen={(name) => onOpen({ name, entry })}
           />

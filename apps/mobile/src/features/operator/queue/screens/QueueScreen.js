@@ -10,6 +10,7 @@ import {
   ScrollBody,
   TabHeader,
 } from '../../../../components/ui';
+import { NotificationBell } from '../../../notifications/components/NotificationBell';
 import { BookingOverlay } from '../../schedule/components/BookingOverlay';
 import { BranchTabHeader } from '../../schedule/components/BranchTabHeader';
 import { UnbookableState } from '../../schedule/components/UnbookableState';
@@ -29,11 +30,7 @@ function EmptyQueue({ hasFinishedEntries }) {
     return <EmptyState icon="check-all" title="ไม่มีคิวที่รออยู่" message="คิวใหม่จะแสดงที่นี่ทันที" />;
   }
   return (
-    <EmptyState
-      icon="format-list-numbered"
-      title="วันนี้ยังไม่มีคิว"
-      message="เมื่อลูกค้าจอง คิวจะแสดงที่นี่ทันที หากลูกค้ามาที่ร้านเอง ให้กด “เพิ่มคิว”"
-    >
+    <EmptyState icon="format-list-numbered" title="วันนี้ยังไม่มีคิว" message="เมื่อลูกค้าจอง คิวจะแสดงที่นี่ทันที">
       <Button
         variant="outline"
         icon="share-variant-outline"
@@ -52,7 +49,14 @@ function BranchQueue({ branchId }) {
   return (
     <QueryScreen
       query={query}
-      header={<BranchTabHeader title={TITLE} addLabel="เพิ่มคิว" onAddPress={addWalkIn} />}
+      header={
+        <BranchTabHeader
+          title={TITLE}
+          actions={<NotificationBell />}
+          addLabel="เพิ่มคิว"
+          onAddPress={addWalkIn}
+        />
+      }
     >
       {({ entries }) => (
         <>

@@ -3,6 +3,7 @@ import { Card, Divider, SummaryRow } from '../../../../components/ui';
 import { formatFullDate, formatRelativeDate, formatTimeRange } from '../../../../lib/dates';
 import { joinParts } from '../../../../lib/text';
 import { BookingAmountRows } from '../../../booking/components/AmountRows';
+import { isBookingActive } from '../../../booking/statuses';
 
 const SOURCE_LABELS = { app: 'จองผ่านแอป', phone: 'ร้านจองให้', walk_in: 'มาที่ร้าน' };
 
@@ -18,6 +19,7 @@ export function BookingSummary({ booking }) {
       <SummaryRow label="ผู้ให้บริการ" value={booking.staffName} />
       <SummaryRow label="วันที่" value={formatRelativeDate(booking.start, formatFullDate)} />
       <SummaryRow label="เวลา" value={formatTimeRange(booking.start, booking.end)} />
+      {isBookingActive(booking) && <Divider />}
       {!booking.receipt && <BookingAmountRows booking={booking} />}
     </Card>
   );

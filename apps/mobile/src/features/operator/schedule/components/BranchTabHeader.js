@@ -1,21 +1,31 @@
-import { Button, TabHeader } from '../../../../components/ui';
-import { NotificationBell } from '../../../notifications/components/NotificationBell';
+import { useWindowDimensions } from 'react-native';
+
+import { Button, IconButton, TabHeader } from '../../../../components/ui';
 import { BranchSwitcher } from '../../workplace/components/BranchSwitcher';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
-/** The header of a tab that shows one branch's bookings, with the button that adds one. */
-export function BranchTabHeader({ title, addLabel, onAddPress }) {
-  const { branch } = useWorkplace();
-  const addButton = (
-    <Button isCompact needsNetwork icon="plus" label={addLabel} onPress={onAddPress} />
+// Above this text size, a labelled button leaves no room for the title.
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+function AddButton(props) {
+  const { fontScale } = useWindowDimensions();
+  return fontScale > MAX_LABEL_FONT_SCALE ? (
+    <IconButton icon="plus" tone="action" {...props} />
+  ) : (
+    <Button isCompact needsNetwork icon="plus" {...props} />
   );
+}
+
+/** The header of a tab that shows one branch's bookings. `actions` precede the add button. */
+export function BranchTabHeader({ title, actions, addLabel, onAddPress }) {
+  const { branch } = useWorkplace();
   return (
     <TabHeader
       title={title}
       actions={
         <>
-          <NotificationBell />
-          {branch.isBookable && addButton}
+          {actions}
+          {branch.isBookable && <AddButton label={addLabel} onPress={onAddPress} />}
         </>
       }
     >

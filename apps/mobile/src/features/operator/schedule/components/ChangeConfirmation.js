@@ -19,9 +19,7 @@ export function ChangeConfirmation({ title, booking, onClose }) {
       {customerPhone ? (
         <>
           <Text>
-            {customerId
-              ? 'เราแจ้งในแอปแล้ว แต่ลูกค้าอาจยังไม่เห็น กรุณาโทรแจ้งด้วย'
-              : 'ลูกค้าไม่ได้ใช้แอป จึงไม่ได้รับการแจ้งเตือน กรุณาโทรแจ้งด้วย'}
+            {customerId ? 'ลูกค้าอาจยังไม่เห็นในแอป กรุณาโทรแจ้งด้วย' : 'ลูกค้าไม่ได้ใช้แอป กรุณาโทรแจ้งด้วย'}
           </Text>
           <Button
             icon="phone-outline"

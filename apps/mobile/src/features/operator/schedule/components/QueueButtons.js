@@ -37,8 +37,11 @@ function TransitionButton({ entry, action, describeResult, ...buttonProps }) {
   );
 }
 
-/** The next steps of `entry` through the queue. `onOpen` receives a `BookingOverlay` name. */
-export function QueueButtons({ entry, onOpen }) {
+/**
+ * The next steps of `entry` through the queue. `hasEntryAhead` makes Call less prominent.
+ * `onOpen` receives a `BookingOverlay` name.
+ */
+export function QueueButtons({ entry, hasEntryAhead, onOpen }) {
   const navigation = useNavigation();
   const { actions } = entry;
   const customerName = formatCustomerName(entry.customerName);
@@ -65,6 +68,7 @@ export function QueueButtons({ entry, onOpen }) {
         <TransitionButton
           entry={entry}
           action="call"
+          variant={hasEntryAhead ? 'outline' : 'main'}
           icon="bullhorn-outline"
           label="เรียกคิว"
           describeResult={({ queueNo }) => `เรียกคิวที่ ${queueNo} ${customerName} แล้ว`}

@@ -10,8 +10,11 @@ import Animated, {
 import { StaffColumn } from './StaffColumn';
 import { CurrentTimeLine, HourLines } from './TimeLines';
 import { Avatar, Row, Stack, Text, useScrollProps } from '../../../../components/ui';
+import { useCurrentTime } from '../../../../lib/useCurrentTime';
 import { colors, sizes, spacing } from '../../../../theme';
 import { useGridLayout } from '../useGridLayout';
+
+const VISIBLE_PAST_MS = 1.5 * millisecondsInHour;
 
 /** Stays above the columns, and follows their `scrollOffset`. */
 function StaffHeader({ staffList, layout, scrollOffset }) {
@@ -45,6 +48,8 @@ function StaffHeader({ staffList, layout, scrollOffset }) {
 /** One day, with a column for each staff member. `onFreeTimePress` receives the staff id. */
 export function ScheduleGrid({ schedule, onRefresh, onFreeTimePress }) {
   const layout = useGridLayout(schedule);
+  const currentTime = useCurrentTime(30_000);
+  const isInProgress = layout.day.start <= currentTime && currentTime <= layout.day.end;
   const { refreshControl } = useScrollProps(onRefresh);
   const scrollRef = useRef(null);
   const hasScrolledRef = useRef(false);
@@ -54,8 +59,8 @@ export function ScheduleGrid({ schedule, onRefresh, onFreeTimePress }) {
   );
 
   function revealCurrentTime() {
-    if (!hasScrolledRef.current && Date.now() < layout.day.end) {
-      const offset = layout.getOffset(Date.now() - 1.5 * millisecondsInHour);
+    if (!hasScrolledRef.current && isInProgress) {
+      const offset = layout.getOffset(currentTime - VISIBLE_PAST_MS);
       scrollRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
     }
     hasScrolledRef.current = true;
@@ -71,7 +76,7 @@ export function ScheduleGrid({ schedule, onRefresh, onFreeTimePress }) {
         onContentSizeChange={revealCurrentTime}
       >
         <View>
-          <HourLines layout={layout} />
+          <HourLines layout={layout} currentTime={isInProgress ? currentTime : null} />
           <Animated.ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
@@ -90,7 +95,7 @@ export function ScheduleGrid({ schedule, onRefresh, onFreeTimePress }) {
               />
             ))}
           </Animated.ScrollView>
-          <CurrentTimeLine layout={layout} />
+          {isInProgress && <CurrentTimeLine layout={layout} time={currentTime} />}
         </View>
       </ScrollView>
     </>

@@ -2,37 +2,43 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row, Stack, Text } from '../../../../components/ui';
 import { formatTime } from '../../../../lib/dates';
-import { useCurrentTime } from '../../../../lib/useCurrentTime';
-import { colors, radii, sizes, spacing } from '../../../../theme';
+import { colors, radii, sizes, spacing, typography } from '../../../../theme';
 import { listHours } from '../timeline';
 
-function TimeLine({ time, layout, isCurrent }) {
+/** A line across the grid at `time`. `children` label it on the axis. */
+function TimeLine({ time, layout, lineStyle, children, ...props }) {
   return (
-    <Row aria-hidden={!isCurrent} gap="none" style={[styles.row, { top: layout.getOffset(time) }]}>
+    <Row gap="none" style={[styles.row, { top: layout.getOffset(time) }]} {...props}>
       <Stack align="center" style={{ width: layout.axisWidth }}>
-        <View style={isCurrent && styles.currentLabel}>
-          <Text
-            aria-label={isCurrent ? `ขณะนี้ ${formatTime(time)} น.` : undefined}
-            variant={isCurrent ? 'tab' : 'caption'}
-            color={isCurrent ? 'onPrimary' : 'secondaryText'}
-          >
-            {formatTime(time)}
-          </Text>
-        </View>
+        {children}
       </Stack>
-      <View style={[styles.line, isCurrent && styles.currentLine]} />
+      <View style={[styles.line, lineStyle]} />
     </Row>
   );
 }
 
-export function HourLines({ layout }) {
-  return listHours(layout.day).map((time) => <TimeLine key={time} time={time} layout={layout} />);
+/** `currentTime` is null outside the displayed hours. An hour under its label gets none. */
+export function HourLines({ layout, currentTime }) {
+  const isLabelCovered = (time) =>
+    currentTime !== null &&
+    Math.abs(layout.getOffset(time) - layout.getOffset(currentTime)) < typography.tab.lineHeight;
+  return listHours(layout.day).map((time) => (
+    <TimeLine key={time} aria-hidden time={time} layout={layout}>
+      {!isLabelCovered(time) && <Text variant="caption">{formatTime(time)}</Text>}
+    </TimeLine>
+  ));
 }
 
-export function CurrentTimeLine({ layout }) {
-  const time = useCurrentTime(30_000);
-  const isVisible = layout.day.start <= time && time <= layout.day.end;
-  return isVisible && <TimeLine isCurrent time={time} layout={layout} />;
+export function CurrentTimeLine({ layout, time }) {
+  return (
+    <TimeLine time={time} layout={layout} lineStyle={styles.currentLine}>
+      <View style={styles.currentLabel}>
+        <Text aria-label={`ขณะนี้ ${formatTime(time)} น.`} variant="tab" color="onPrimary">
+          {formatTime(time)}
+        </Text>
+      </View>
+    </TimeLine>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -45,10 +51,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   line: { flex: 1, height: 1, backgroundColor: colors.outline },
-  currentLine: { height: 2, marginLeft: -spacing.sm, backgroundColor: colors.error },
+  currentLine: { marginLeft: -spacing.sm, opacity: 0.6, backgroundColor: colors.error },
   currentLabel: {
-    paddingHorizontal: spacing.xs + 2,
-    borderRadius: radii.pill,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
     backgroundColor: colors.error,
   },
 });
