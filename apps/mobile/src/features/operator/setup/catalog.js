@@ -1,7 +1,4 @@
 /** Selectors for the branches, services and staff of a `StoreSetup`. */
-import { formatMinutes } from '../../../lib/dates';
-import { formatServicePrice } from '../../../lib/money';
-import { joinParts } from '../../../lib/text';
 
 export const isActive = ({ active }) => active;
 
@@ -15,7 +12,3 @@ export const listBranchStaff = (staff, branchId) =>
 
 export const listPerformers = (staff, serviceId) =>
   staff.filter(({ serviceIds }) => serviceIds.includes(serviceId));
-
-/** "60 นาที · ฿500" */
-export const describeService = (service) =>
-  joinParts(formatMinutes(service.durationMin), formatServicePrice(service));

@@ -10,7 +10,6 @@ import {
   toDate,
   toInstant,
 } from '../../../lib/dates';
-import { joinParts } from '../../../lib/text';
 
 /** Returns the time on the next calendar date at which the business `date` ends. */
 function getDayEndTime(hours, date) {
@@ -37,16 +36,16 @@ export function calculateTimeOffInterval(hours, { isWholeDay, dates, times }) {
   };
 }
 
-/** "15 ม.ค. – 17 ม.ค. · ทั้งวัน" or "15 ม.ค. · 13:00–15:00 น." */
+/** Two lines, such as "15 ม.ค." and "13:00–15:00 น." */
 export function formatTimeOff(hours, { start, end }) {
   const isDayStart = (instant) =>
     Date.parse(instant) === Date.parse(getDayStart(hours, toDate(instant)));
   const firstDate = toDate(start);
   if (isDayStart(start) && isDayStart(end)) {
-    return joinParts(formatDateRange({ firstDate, lastDate: shiftDate(toDate(end), -1) }), 'ทั้งวัน');
+    return `${formatDateRange({ firstDate, lastDate: shiftDate(toDate(end), -1) })}\nทั้งวัน`;
   }
   const isWithinOneDay = Date.parse(end) <= Date.parse(getDayStart(hours, shiftDate(firstDate, 1)));
   return isWithinOneDay
-    ? joinParts(formatShortDate(start), formatTimeRange(start, end))
-    : `${formatDateTime(start)} – ${formatDateTime(end)}`;
+    ? `${formatShortDate(start)}\n${formatTimeRange(start, end)}`
+    : `${formatDateTime(start)}\nถึง ${formatDateTime(end)}`;
 }

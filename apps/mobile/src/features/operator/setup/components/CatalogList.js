@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useStoreSetupQuery } from '../../../../api/stores';
 import {
   Avatar,
@@ -9,6 +11,7 @@ import {
   QueryList,
   Row,
 } from '../../../../components/ui';
+import { spacing } from '../../../../theme';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { sortActiveFirst } from '../catalog';
 
@@ -24,7 +27,7 @@ export function CatalogRow({ row, icon, warning, children, ...props }) {
     >
       {children}
       {status && (
-        <Row>
+        <Row style={styles.status}>
           <Pill label={status} tone={row.active ? 'warning' : 'neutral'} />
         </Row>
       )}
@@ -63,3 +66,7 @@ export function CatalogList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { marginTop: spacing.xs },
+});

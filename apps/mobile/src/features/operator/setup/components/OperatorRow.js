@@ -18,7 +18,7 @@ export function OperatorRow({ storeId, operator: { userId, name, phone, role } }
             icon="account-remove-outline"
             label={`นำ ${name} ออกจากทีมงาน`}
             title="นำออกจากทีมงาน?"
-            message={`${formatCustomerName(name)} จะดูคิว ลูกค้า และแชทของร้านไม่ได้ทันที`}
+            message={`${formatCustomerName(name)} จะดูคิว ลูกค้า และแชทของร้านไม่ได้อีก โดยมีผลทันที`}
             confirmLabel="นำออกจากทีมงาน"
             mutation={mutation}
             variables={userId}

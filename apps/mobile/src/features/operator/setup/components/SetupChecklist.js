@@ -54,7 +54,7 @@ export function SetupChecklist() {
         <Text role="heading" variant="section">
           ตั้งค่าร้านให้พร้อมรับจอง
         </Text>
-        <Text variant="caption">ลูกค้าจะค้นหาและจองได้เมื่อทำครบทุกขั้นตอน</Text>
+        <Text variant="caption">ทำครบแล้วลูกค้าจะค้นหาและจองได้</Text>
       </Stack>
       <RowGroup>
         {tasks.map(({ title, subtitle, icon, isDone, routeName }) =>

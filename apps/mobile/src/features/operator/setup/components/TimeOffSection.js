@@ -26,7 +26,7 @@ function TimeOffRow({ branch, timeOff, name = 'ผู้ให้บริกา
         <RemoveButton
           label={`ลบวันลา ${name} ${period}`}
           title="ลบวันลานี้?"
-          message={`ลูกค้าจะจอง ${name} ได้อีกครั้งในวันที่ ${period}`}
+          message={`${name} จะกลับมารับจองในวันที่ ${period}`}
           confirmLabel="ลบวันลา"
           mutation={mutation}
           variables={timeOff}

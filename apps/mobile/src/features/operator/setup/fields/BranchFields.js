@@ -15,7 +15,7 @@ export function BranchFields({ control }) {
           control={control}
           name="phone"
           label="เบอร์โทรสาขา"
-          hint="แสดงในหน้าร้าน ใช้เบอร์มือถือหรือเบอร์บ้านก็ได้"
+          hint="เบอร์มือถือหรือเบอร์บ้านที่ให้ลูกค้าโทรหา"
         />
       </Card>
       <SectionHeader title="ที่ตั้ง" />

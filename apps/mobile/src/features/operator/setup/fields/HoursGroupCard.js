@@ -20,7 +20,7 @@ export function HoursGroupCard({ group, onChange, onRemove }) {
   const updateGroup = (changes) => onChange({ ...group, ...changes });
   return (
     <Card gap="md">
-      <Field label="วันที่เปิด">
+      <Field label="วันที่เปิด" hint="แตะวันเพื่อเลือกหรือนำออก">
         <WeekdayPicker value={group.weekdays} onChange={(weekdays) => updateGroup({ weekdays })} />
       </Field>
       <TimeRangePicker

@@ -5,13 +5,14 @@ import { PhotoListField } from './PhotoListField';
 import { WeekdayPicker } from './WeekdayPicker';
 import { Field, SelectField, TextField } from '../../../../components/form';
 import { Card, Text } from '../../../../components/ui';
-import { describeService, findById, isActive } from '../catalog';
+import { describeService } from '../../../booking/shopSelection';
+import { findById, isActive } from '../catalog';
 
 /** A saved staff member's branch is fixed, because their bookings belong to it. */
 function BranchField({ control, branches, staffMember }) {
   if (staffMember) {
     return (
-      <Field label="สาขา" hint="หากย้ายสาขา ให้ปิดใช้งานแล้วเพิ่มชื่อที่สาขาใหม่">
+      <Field label="สาขา" hint="หากย้ายสาขา ให้ปิดใช้งานแล้วเพิ่มใหม่">
         <Text>{findById(branches, staffMember.branchId).name}</Text>
       </Field>
     );

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { PhotoListField } from './PhotoListField';
 import { StoreCover } from '../../../../components/StoreCover';
 import { SelectField, TextField } from '../../../../components/form';
-import { Card } from '../../../../components/ui';
+import { Avatar, Card, Gradient } from '../../../../components/ui';
 import { CATEGORIES } from '../../../../lib/categories';
-import { radii } from '../../../../theme';
+import { radii, sizes } from '../../../../theme';
 
 const CATEGORY_OPTIONS = Object.entries(CATEGORIES).map(([value, { label, icon }]) => ({
   value,
@@ -16,8 +16,13 @@ const CATEGORY_OPTIONS = Object.entries(CATEGORIES).map(([value, { label, icon }
 
 function CoverPreview({ control }) {
   const [category, photos] = useWatch({ control, name: ['category', 'photos'] });
-  const store = { category: category ?? 'other', coverUrl: photos[0]?.url };
-  return <StoreCover store={store} style={styles.cover} />;
+  return category ? (
+    <StoreCover store={{ category, coverUrl: photos[0]?.url }} style={styles.cover} />
+  ) : (
+    <Gradient style={styles.cover}>
+      <Avatar isSquare icon="storefront-outline" tone="action" size={sizes.header} />
+    </Gradient>
+  );
 }
 
 export function StoreFields({ control }) {
@@ -38,6 +43,7 @@ export function StoreFields({ control }) {
           name="description"
           label="แนะนำร้าน (ไม่บังคับ)"
           placeholder="เช่น จุดเด่นของร้าน ที่จอดรถ วิธีเดินทาง"
+          style={styles.description}
         />
       </Card>
       <PhotoListField control={control} label="รูปร้าน (ไม่บังคับ)" firstPhotoLabel="รูปปก" />
@@ -46,5 +52,6 @@ export function StoreFields({ control }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 3, borderRadius: radii.md },
+  cover: { alignItems: 'center', justifyContent: 'center', aspectRatio: 3, borderRadius: radii.md },
+  description: { minHeight: 3 * sizes.control },
 });

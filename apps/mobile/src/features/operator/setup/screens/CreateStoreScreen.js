@@ -14,9 +14,7 @@ export function CreateStoreScreen({ navigation }) {
       {(store) => (
         <OnboardingForm
           heading="ร้านของคุณชื่ออะไร"
-          message={
-            store ? 'เราเก็บข้อมูลที่กรอกไว้ให้แล้ว ทำต่อได้เลย' : 'เพียง 4 ขั้นตอนก็รับจองได้ และแก้ไขภายหลังได้เสมอ'
-          }
+          message={store ? 'เราเก็บข้อมูลที่กรอกไว้ให้แล้ว ทำต่อได้เลย' : 'เพียง 4 ขั้นตอนก็รับจองได้ แก้ไขภายหลังได้'}
           schema={storeSchema}
           defaultValues={getStoreValues(store)}
           mutation={mutation}

@@ -24,7 +24,7 @@ export function EditBranchScreen({ route }) {
         {(control) => (
           <>
             <BranchFields control={control} />
-            {branch && <ActiveField control={control} hint="หากปิด ลูกค้าจะค้นหาและจองสาขานี้ไม่ได้" />}
+            {branch && <ActiveField control={control} hint="ปิดเพื่อซ่อนสาขาและงดรับจอง" />}
           </>
         )}
       </EditForm>

@@ -25,9 +25,7 @@ export function EditServiceScreen({ route }) {
         {(control) => (
           <>
             <ServiceFields control={control} setup={workplace} />
-            {service && (
-              <ActiveField control={control} hint="หากปิด ลูกค้าจะจองบริการนี้ไม่ได้ ส่วนนัดเดิมยังอยู่" />
-            )}
+            {service && <ActiveField control={control} hint="ปิดเพื่องดรับจอง นัดเดิมยังอยู่" />}
           </>
         )}
       </EditForm>

@@ -27,9 +27,7 @@ export function EditStaffScreen({ route }) {
           {(control) => (
             <>
               <StaffFields control={control} setup={workplace} staffMember={staffMember} />
-              {staffMember && (
-                <ActiveField control={control} hint="ปิดเมื่อลาออกหรือพักงาน ประวัติการจองยังอยู่ครบ" />
-              )}
+              {staffMember && <ActiveField control={control} hint="ปิดเมื่อลาออก ประวัติยังอยู่ครบ" />}
             </>
           )}
         </EditForm>

@@ -15,7 +15,7 @@ export function FirstServiceScreen({ navigation, route }) {
       {(setup) => (
         <OnboardingForm
           heading="ลูกค้าจองอะไรได้บ้าง"
-          message="เริ่มจากบริการที่ขายดีที่สุด แล้วเพิ่มอย่างอื่นภายหลัง"
+          message="เริ่มจาก 1 บริการ แล้วเพิ่มอีกได้ภายหลัง"
           schema={serviceSchema}
           defaultValues={{ ...getServiceValues(setup, service), active: true }}
           mutation={mutation}

@@ -1,6 +1,7 @@
 import { Screen } from '../../../../components/ui';
+import { describeService } from '../../../booking/shopSelection';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { describeService, isActive, listPerformers } from '../catalog';
+import { isActive, listPerformers } from '../catalog';
 import { CatalogList, CatalogRow } from '../components/CatalogList';
 
 export function ServicesScreen({ navigation }) {

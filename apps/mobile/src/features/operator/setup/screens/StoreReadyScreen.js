@@ -18,7 +18,7 @@ import {
 import { CATEGORIES } from '../../../../lib/categories';
 import { sizes, spacing } from '../../../../theme';
 import { useModeSwitch } from '../../../auth/useModeSwitch';
-import { describeService } from '../catalog';
+import { describeService } from '../../../booking/shopSelection';
 import { formatHours, formatWeekdays } from '../hours';
 
 function SetupSummary({ setup }) {

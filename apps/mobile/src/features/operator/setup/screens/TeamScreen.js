@@ -26,7 +26,7 @@ export function TeamScreen() {
         {invitations.length > 0 && (
           <Stack>
             <SectionHeader title="รหัสเชิญที่ยังไม่ได้ใช้" />
-            <Text variant="caption">ส่งรหัสให้ทีมงานคนละ 1 รหัส เพื่อกรอกที่แท็บ “บัญชี” ในแอปตามนัด</Text>
+            <Text variant="caption">ส่งให้คนละ 1 รหัส เพื่อกรอกที่แท็บ “บัญชี”</Text>
           </Stack>
         )}
         {invitations.map((invitation) => (
