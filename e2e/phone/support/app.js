@@ -10,7 +10,7 @@ import { endSession } from '@tamnat/mobile/src/features/auth/session';
 import '@tamnat/mobile/src/navigation/OperatorNavigator';
 import { setOperatorMode } from '@tamnat/mobile/src/state/operatorSelection';
 import { setUser } from '@tamnat/mobile/src/state/session';
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { networkLink } from './networkLink';
@@ -78,7 +78,7 @@ export const resetApp = () => endSession(createAdapters());
 
 /** Ends the app's process: its memory is lost, and its storage is kept for the next launch. */
 export async function quitApp() {
-  cleanup();
+  await cleanupAsync();
   const token = storedToken;
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await resetApp();
