@@ -15,3 +15,9 @@ export function getPromotionStatus({ startsAt, endsAt }) {
   }
   return Date.now() < Date.parse(endsAt) ? 'running' : 'ended';
 }
+
+export function sortPromotionsByStatus(promotions) {
+  return ['running', 'scheduled', 'ended'].flatMap((status) =>
+    promotions.filter((promotion) => getPromotionStatus(promotion) === status),
+  );
+}

@@ -27,9 +27,12 @@ export function CustomerRow({ customer }) {
           <Pill label={level.label} tone={level.tone} />
         </Row>
         <Text variant="caption">
-          {joinParts(formatPhone(phone), `มา ${formatNumber(visitCount)} ครั้ง`)}
+          {joinParts(
+            formatPhone(phone),
+            visitCount > 0 ? `มา ${formatNumber(visitCount)} ครั้ง` : 'ลูกค้าใหม่',
+          )}
         </Text>
-        <Row wrap gap="none" style={styles.highlights}>
+        <Row wrap>
           {balanceSatang > 0 && (
             <Text variant="label" color="primary">
               กระเป๋า {formatSatang(balanceSatang)}
@@ -48,5 +51,4 @@ export function CustomerRow({ customer }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  highlights: { columnGap: spacing.md },
 });

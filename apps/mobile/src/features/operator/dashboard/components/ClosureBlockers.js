@@ -14,14 +14,14 @@ const BLOCKER_KINDS = {
   active_booking: {
     icon: 'calendar-clock-outline',
     formatTitle: ({ count }) => `นัดค้างอยู่ ${formatNumber(count)} นัด`,
-    advice: 'ให้บริการจนเสร็จ หรือยกเลิกนัดของทุกสาขา',
+    advice: 'คิดเงินหรือยกเลิกให้ครบทุกสาขา',
     openScreen: (navigation) => navigation.popTo('OperatorTabs', { screen: 'Schedule' }),
   },
   balance: {
     icon: 'wallet-outline',
     formatTitle: ({ count, amountSatang }) =>
       `ลูกค้า ${formatNumber(count)} คนมีเงินเหลือ ${formatSatang(amountSatang)}`,
-    advice: 'โอนเงินคืน แล้วบันทึกในหน้าของลูกค้าแต่ละคน',
+    advice: 'โอนเงินคืนให้ลูกค้าทุกคน',
     openScreen: (navigation) => navigation.navigate('Customers', { filter: 'hasBalance' }),
   },
 };

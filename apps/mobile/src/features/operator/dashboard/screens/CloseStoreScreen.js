@@ -76,7 +76,7 @@ export function CloseStoreScreen() {
             <Button
               needsNetwork
               variant="danger"
-              label={blockers.length > 0 ? 'จัดการรายการที่ค้างก่อน' : 'ปิดร้านนี้'}
+              label={blockers.length > 0 ? 'จัดการรายการด้านบนก่อน' : 'ปิดร้านนี้'}
               disabled={blockers.length > 0}
               onPress={() => setIsConfirming(true)}
             />

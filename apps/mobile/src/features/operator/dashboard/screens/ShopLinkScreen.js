@@ -1,5 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
-
+import { CopyLink } from '../../../../components/CopyLink';
 import { PermissionErrorNotice } from '../../../../components/PermissionErrorNotice';
 import { QrCode, useQrCodeSaving } from '../../../../components/QrCode';
 import {
@@ -13,9 +12,7 @@ import {
   ScrollBody,
   Stack,
   Text,
-  TextLink,
 } from '../../../../components/ui';
-import { showToast } from '../../../../state/toast';
 import { useShopLink } from '../../../store/useShopLink';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
@@ -25,11 +22,6 @@ export function ShopLinkScreen() {
   const { store, branches } = useWorkplace();
   const { url, shareLink } = useShopLink(store);
   const [svgRef, saving] = useQrCodeSaving('tamnat-shop.png');
-
-  async function handleCopyPress() {
-    await setStringAsync(url);
-    showToast('คัดลอกลิงก์แล้ว');
-  }
 
   return (
     <Screen title="ลิงก์ร้าน">
@@ -66,7 +58,7 @@ export function ShopLinkScreen() {
         <Card>
           <Row wrap justify="space-between">
             <Text variant="strong">ลิงก์สำหรับจอง</Text>
-            <TextLink icon="content-copy" label="คัดลอก" onPress={handleCopyPress} />
+            <CopyLink name="ลิงก์" text={url} />
           </Row>
           <Text selectable variant="caption" color="primary">
             {url}

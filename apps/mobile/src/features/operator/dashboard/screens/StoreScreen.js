@@ -9,6 +9,7 @@ import {
   Row,
   Screen,
   ScrollBody,
+  Skeleton,
   TabHeader,
   Text,
   TextLink,
@@ -24,6 +25,10 @@ import { StoreMenu } from '../components/StoreMenu';
 
 function SalesOverview({ storeId, params }) {
   const query = useOverviewQuery(storeId, params);
+  if (query.isLoading) {
+    // About as tall as the cards, so that the shortcuts below them don't move under a finger.
+    return <Skeleton cardCount={3} />;
+  }
   return (
     <QuerySection query={query}>{(overview) => <OverviewCards overview={overview} />}</QuerySection>
   );

@@ -5,6 +5,7 @@ import { Button, EmptyState, Footer, QueryList, Screen } from '../../../../compo
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { FollowerNotice } from '../components/FollowerNotice';
 import { PromotionCard } from '../components/PromotionCard';
+import { sortPromotionsByStatus } from '../promotionDates';
 
 export function PromotionsScreen() {
   const navigation = useNavigation();
@@ -13,7 +14,7 @@ export function PromotionsScreen() {
   return (
     <Screen title="โปรโมชัน" updatedAt={query.dataUpdatedAt}>
       <QueryList
-        query={query}
+        query={{ ...query, data: query.data && sortPromotionsByStatus(query.data) }}
         header={<FollowerNotice storeId={storeId} />}
         renderItem={(promotion) => <PromotionCard promotion={promotion} />}
         emptyState={

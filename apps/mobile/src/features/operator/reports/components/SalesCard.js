@@ -10,14 +10,15 @@ import { buildSalesSeries } from '../salesSeries';
 export function SalesCard({ overview }) {
   const [isTableOpen, setIsTableOpen] = useState(false);
   const series = buildSalesSeries(overview);
+  const formattedSales = formatSatang(overview.totals.salesSatang);
   const previousSatang = overview.previousTotals.salesSatang;
   const changeSatang = overview.totals.salesSatang - previousSatang;
   return (
     <Card>
       <Row wrap justify="space-between">
-        <Stack accessible role="summary">
+        <Stack accessible role="summary" aria-label={`ยอดขาย ${formattedSales}`}>
           <Text variant="caption">ยอดขาย</Text>
-          <Text variant="title">{formatSatang(overview.totals.salesSatang)}</Text>
+          <Text variant="title">{formattedSales}</Text>
         </Stack>
         {previousSatang > 0 && (
           <ChangePill
