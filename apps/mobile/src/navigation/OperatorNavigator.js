@@ -40,7 +40,7 @@ function renderScreens(routes, layout) {
   ));
 }
 
-export default function OperatorNavigator() {
+export function OperatorNavigator() {
   return (
     <OperatorStack.Navigator screenOptions={{ headerShown: false }}>
       {renderScreens(WORKPLACE_ROUTES, renderWorkplaceLayout)}

@@ -1,32 +1,41 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy } from 'react';
+import { useState } from 'react';
 
-import { useSignOutCount } from '../features/auth/session';
+import { OnDemand } from '../components/OnDemand';
+import { useLastSignOut } from '../features/auth/session';
 import { useOperatorSelectionStore } from '../state/operatorSelection';
 import { useUser } from '../state/session';
 import { navigationTheme } from '../theme';
 import { CustomerTabs } from './CustomerTabs';
 import { SessionEffects } from './SessionEffects';
 import { CUSTOMER_ROUTES } from './customerRoutes';
-import { linking } from './linking';
+import { HOME_STATE, linking } from './linking';
 import { renderPrivateLayout, renderPublicLayout } from './screenLayouts';
 
 const RootStack = createNativeStackNavigator();
 
-// The mini-app downloads operator screens only when someone opens them.
-const OperatorNavigator = lazy(() => import('./OperatorNavigator'));
+function OperatorMode() {
+  return (
+    <OnDemand name="OperatorNavigator" importModule={() => import('./OperatorNavigator')}>
+      {({ OperatorNavigator }) => <OperatorNavigator />}
+    </OnDemand>
+  );
+}
 
 const DOCUMENT_TITLE = { formatter: () => 'ตามนัด' };
 
 export function RootNavigator({ onReady }) {
   const user = useUser();
   const isOperatorMode = useOperatorSelectionStore((state) => state.isOperatorMode);
-  // A new key discards every screen of the user who signed out.
-  const signOutCount = useSignOutCount();
+  const lastSignOut = useLastSignOut();
+  const [signOutAtLaunch] = useState(lastSignOut);
+  const discardsLink = lastSignOut !== signOutAtLaunch && !lastSignOut.keepsLink;
   return (
     <NavigationContainer
-      key={signOutCount}
+      // A new key discards every screen of the user who signed out.
+      key={lastSignOut.count}
+      initialState={discardsLink ? HOME_STATE : undefined}
       theme={navigationTheme}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
@@ -41,11 +50,7 @@ export function RootNavigator({ onReady }) {
           component={CustomerTabs}
           layout={renderPublicLayout}
         />
-        <RootStack.Screen
-          name="Operator"
-          component={OperatorNavigator}
-          layout={renderPrivateLayout}
-        />
+        <RootStack.Screen name="Operator" component={OperatorMode} layout={renderPrivateLayout} />
         {CUSTOMER_ROUTES.map(({ name, component, isPublic }) => (
           <RootStack.Screen
             key={name}

@@ -3,6 +3,13 @@ import { createURL } from 'expo-linking';
 
 import { CUSTOMER_ROUTES, CUSTOMER_TABS } from './customerRoutes';
 
+export const HOME_STATE = {
+  routes: [{ name: 'CustomerTabs', state: { routes: [{ name: 'Home' }] } }],
+};
+
+const OPERATOR_PATH = /^\/?Operator(\/|$)/;
+const PARENT_PATH = /^\/?(shops|bookings)\/[^/?]+(?=\/[^?])/;
+
 const mapPathsByName = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 /** Operator screens are loaded on demand, so their paths are their route names. */
@@ -12,6 +19,20 @@ function parseOperatorPath(path) {
   const hasTabs = routes[0]?.name === 'OperatorTabs';
   const state = { routes: hasTabs ? routes : [{ name: 'OperatorTabs' }, ...routes] };
   return { routes: [{ name: 'Operator', state }] };
+}
+
+/** A screen below a shop or a booking gets that parent under it, so Back leads there. */
+function parseCustomerPath(path, config) {
+  const state = getStateFromPath(path, config);
+  const parentPath = path.match(PARENT_PATH)?.[0];
+  if (!state || !parentPath) {
+    return state ?? HOME_STATE;
+  }
+  const [tabsRoute, route] = state.routes;
+  const [, { name, params }] = getStateFromPath(parentPath, config).routes;
+  const { branchId } = route.params;
+  const parentRoute = { name, params: { ...params, ...(branchId && { branchId }) } };
+  return { routes: [tabsRoute, parentRoute, route] };
 }
 
 export const linking = {
@@ -26,5 +47,5 @@ export const linking = {
     },
   },
   getStateFromPath: (path, config) =>
-    path.startsWith('/Operator') ? parseOperatorPath(path) : getStateFromPath(path, config),
+    OPERATOR_PATH.test(path) ? parseOperatorPath(path) : parseCustomerPath(path, config),
 };

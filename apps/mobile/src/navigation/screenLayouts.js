@@ -1,20 +1,10 @@
-import { Suspense } from 'react';
-
-import { OverlayHost, Spinner, Stack } from '../components/ui';
+import { OverlayHost } from '../components/ui';
 import { SignInGate } from '../features/auth/components/SignInGate';
-
-const loadingFallback = (
-  <Stack grow justify="center">
-    <Spinner size="large" />
-  </Stack>
-);
 
 export const renderPublicLayout = ({ children }) => <OverlayHost>{children}</OverlayHost>;
 
 export const renderPrivateLayout = ({ children }) => (
   <OverlayHost>
-    <SignInGate>
-      <Suspense fallback={loadingFallback}>{children}</Suspense>
-    </SignInGate>
+    <SignInGate>{children}</SignInGate>
   </OverlayHost>
 );

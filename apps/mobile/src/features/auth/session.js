@@ -8,7 +8,7 @@ import { setUser, useSessionStore } from '../../state/session';
 import { hideToast } from '../../state/toast';
 import { clearUserData, loadUserData } from '../../state/userData';
 
-export const useSignOutCount = create(() => 0);
+export const useLastSignOut = create(() => ({ count: 0, keepsLink: false }));
 
 function activateSession(adapters, { token, user }) {
   setClientToken(token);
@@ -29,18 +29,22 @@ export async function signInWithLine(adapters) {
   }
 }
 
-/** Removes every trace of the user from the phone. It does not revoke the token on the server. */
-export async function endSession(adapters) {
+/**
+ * Removes every trace of the user from the phone. It does not revoke the token on the server.
+ * With `keepsLink`, the next sign-in continues at the link that opened the app, instead of Home.
+ */
+export async function endSession(adapters, { keepsLink = false } = {}) {
   closeSocket();
   setClientToken(undefined);
   adapters.crashReporter.setUserId(undefined);
   hideToast();
   queryClient.clear();
-  useSignOutCount.setState((count) => count + 1);
+  useLastSignOut.setState(({ count }) => ({ count: count + 1, keepsLink }));
   await Promise.all([
     clearUserData(),
     adapters.tokenStorage.deleteToken(),
     adapters.localReminders.replaceReminders([]),
+    adapters.pushService.dismissAlerts(),
   ]);
 }
 

@@ -4,6 +4,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { endSession, restoreSession, signInWithLine } from './session';
 import { useAdapters } from '../../adapters/context';
 import { configureClient } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
 import { closeSocket } from '../../realtime/socket';
 import { useSessionStore } from '../../state/session';
 import { showErrorToast } from '../../state/toast';
@@ -22,8 +23,12 @@ export function useSessionRestoration(apiUrl) {
 
   useEffect(() => {
     async function handleUnauthenticated() {
-      await endSession(adapters);
-      await signInAutomatically(adapters);
+      // A pending sign-out or account deletion revokes the token on purpose.
+      const mayBeIntended = queryClient.isMutating() > 0;
+      await endSession(adapters, { keepsLink: true });
+      if (!mayBeIntended) {
+        await signInAutomatically(adapters);
+      }
     }
 
     async function initializeSession() {

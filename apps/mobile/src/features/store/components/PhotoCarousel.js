@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
-import { Carousel } from 'react-native-reanimated-carousel';
 
+import { OnDemand } from '../../../components/OnDemand';
 import { Photo } from '../../../components/media/Photo';
 import { PhotoViewer } from '../../../components/media/PhotoViewer';
 
@@ -31,14 +31,22 @@ export function PhotoCarousel({
 
   return (
     <>
-      <Carousel
-        data={photos}
-        itemSize={photoStyle.width + gap}
-        style={{ width: '100%', height: photoStyle.height }}
-        renderItem={renderPhoto}
-        onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={onIndexChange}
-      />
+      <OnDemand
+        name="Carousel"
+        importModule={() => import('react-native-reanimated-carousel')}
+        placeholder={renderPhoto({ item: photos[0], index: 0 })}
+      >
+        {({ Carousel }) => (
+          <Carousel
+            data={photos}
+            itemSize={photoStyle.width + gap}
+            style={{ width: '100%', height: photoStyle.height }}
+            renderItem={renderPhoto}
+            onConfigurePanGesture={configurePanGesture}
+            onSnapToItem={onIndexChange}
+          />
+        )}
+      </OnDemand>
       {openIndex !== null && (
         <PhotoViewer
           title={title}
