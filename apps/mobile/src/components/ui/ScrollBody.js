@@ -19,6 +19,8 @@ export function useScrollProps(onRefresh) {
   }
 
   return {
+    // Lets a keyboard scroll content that has no focusable element.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [styles.content, { paddingBottom: spacing.xl + insets.bottom }],
     refreshControl: onRefresh && (
