@@ -4,5 +4,5 @@ module.exports = {
   name: phoneConfig.name,
   slug: 'tamnat-mini-app',
   platforms: ['web'],
-  web: { lang: 'th', favicon: phoneConfig.icon },
+  web: { favicon: phoneConfig.icon },
 };

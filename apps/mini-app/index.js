@@ -1,24 +1,22 @@
-import liff from '@line/liff';
-import { App } from '@tamnat/mobile/src/App';
-import { registerRootComponent } from 'expo';
+import { startCrashReporter } from './src/adapters/crashReporter';
+import { createMapView } from './src/adapters/mapView';
+import { subsetFontSources } from './src/fonts';
+import { liff } from './src/liff';
+import { startMiniApp } from './src/startMiniApp';
 
-import { createBrowserAdapters } from './src/adapters';
-import { startCrashReporter } from './src/crashReporter';
+const liffId = process.env.EXPO_PUBLIC_LIFF_ID;
 
-async function startMiniApp() {
-  // Until init has finished, the page's URL holds an access token.
-  await liff.init({ liffId: process.env.EXPO_PUBLIC_LIFF_ID });
-  const adapters = {
-    ...createBrowserAdapters(liff),
+startMiniApp({
+  liff,
+  liffId,
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  miniAppUrl: `https://miniapp.line.me/${liffId}`,
+  fontSources: subsetFontSources,
+  createServiceAdapters: () => ({
     crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
-  };
-  registerRootComponent(() => (
-    <App
-      apiUrl={process.env.EXPO_PUBLIC_API_URL}
-      miniAppUrl={`https://miniapp.line.me/${liff.id}`}
-      adapters={adapters}
-    />
-  ));
-}
-
-startMiniApp();
+    MapView: createMapView({
+      apiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY,
+      mapId: process.env.EXPO_PUBLIC_GOOGLE_MAPS_MAP_ID,
+    }),
+  }),
+});

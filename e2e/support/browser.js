@@ -10,9 +10,28 @@ import { setDeviceTime } from './clock';
 import { TestServer, parseTime } from './server';
 
 const EXPORT_DIRECTORY = path.join(__dirname, '../../dev/dist');
-const START_TIME = parseTime('13:52');
+export const START_TIME = parseTime('13:52');
+// Unlike request interception, these also cover sockets, and leave the HTTP cache on.
+const LOOPBACK_ONLY_ARGS = [
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  '--no-proxy-server',
+];
+
+/** Serves a web export, and its Brotli files, for as long as `provide(url)` runs. */
+export async function serveExport(directory, provide) {
+  const handler = sirv(directory, { single: true, brotli: true, etag: true });
+  const site = createServer(handler).listen(0, '127.0.0.1');
+  await once(site, 'listening');
+  await provide(`http://127.0.0.1:${site.address().port}`);
+  site.close();
+}
 
 export const test = baseTest.extend({
+  launchOptions: [
+    ({ launchOptions }, provide) => provide({ ...launchOptions, args: LOOPBACK_ONLY_ARGS }),
+    { scope: 'worker' },
+  ],
+
   workerServer: [
     async ({}, provide) => {
       const server = new TestServer();
@@ -24,15 +43,7 @@ export const test = baseTest.extend({
     { scope: 'worker', timeout: 300_000 },
   ],
 
-  siteUrl: [
-    async ({}, provide) => {
-      const site = createServer(sirv(EXPORT_DIRECTORY, { single: true })).listen(0, '127.0.0.1');
-      await once(site, 'listening');
-      await provide(`http://127.0.0.1:${site.address().port}`);
-      site.close();
-    },
-    { scope: 'worker' },
-  ],
+  siteUrl: [({}, provide) => serveExport(EXPORT_DIRECTORY, provide), { scope: 'worker' }],
 
   async server({ workerServer }, provide) {
     await workerServer.resetData({ time: START_TIME, isSeeded: true });
@@ -52,13 +63,17 @@ export const test = baseTest.extend({
     });
   },
 
-  /** `openApp(path, login)` opens the app inside LINE as `login`, or without one outside LINE. */
+  /**
+   * `openApp(path, login, devOptions)` opens the app inside LINE as `login`, or without one outside
+   * LINE. dev/index.web.js reads `devOptions`.
+   */
   async openApp({ page, server, siteUrl }, provide) {
     await page.addInitScript(setDeviceTime, START_TIME.getTime());
-    await provide(async (appPath, login) => {
+    await provide(async (appPath, login, devOptions) => {
       await page.addInitScript((options) => (window.devOptions = options), {
         apiUrl: server.url,
         login,
+        ...devOptions,
       });
       await page.goto(siteUrl + appPath);
     });

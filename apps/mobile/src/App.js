@@ -16,10 +16,12 @@ import { useSessionRestoration } from './features/auth/useSessionRestoration';
 import { RootNavigator } from './navigation/RootNavigator';
 import { fontAssets, paperTheme } from './theme';
 
+export const BUNDLED_FONT_SOURCES = { ...fontAssets, ...iconFontAssets };
+
 SplashScreen.preventAutoHideAsync();
 
-function AppContent({ apiUrl }) {
-  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+function AppContent({ apiUrl, fontSources, onReady }) {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isSessionRestored = useSessionRestoration(apiUrl);
   if (!isSessionRestored || !(areFontsLoaded || fontError)) {
     return null;
@@ -27,19 +29,32 @@ function AppContent({ apiUrl }) {
   return (
     <>
       <StatusBar style="dark" />
-      <RootNavigator onReady={SplashScreen.hide} />
+      <RootNavigator onReady={onReady} />
       <Toast />
     </>
   );
 }
 
-/** @param {{ apiUrl: string, miniAppUrl: string, adapters: import('./adapters/context').Adapters }} props */
-export function App({ apiUrl, miniAppUrl, adapters }) {
+/**
+ * @param {object} props
+ * @param {string} props.apiUrl
+ * @param {string} props.miniAppUrl
+ * @param {import('./adapters/context').Adapters} props.adapters
+ * @param {Record<string, import('expo-font').FontSource>} [props.fontSources]
+ * @param {() => void} [props.hideSplash]
+ */
+export function App({
+  apiUrl,
+  miniAppUrl,
+  adapters,
+  fontSources = BUNDLED_FONT_SOURCES,
+  hideSplash = SplashScreen.hide,
+}) {
   const contextValue = useMemo(() => ({ ...adapters, miniAppUrl }), [adapters, miniAppUrl]);
   useEffect(subscribeToDeviceState, []);
 
   function handleCrash(error) {
-    SplashScreen.hide();
+    hideSplash();
     adapters.crashReporter.reportError(error);
   }
 
@@ -50,7 +65,7 @@ export function App({ apiUrl, miniAppUrl, adapters }) {
           <AdaptersContext value={contextValue}>
             <QueryClientProvider client={queryClient}>
               <ErrorBoundary FallbackComponent={CrashScreen} onError={handleCrash}>
-                <AppContent apiUrl={apiUrl} />
+                <AppContent apiUrl={apiUrl} fontSources={fontSources} onReady={hideSplash} />
               </ErrorBoundary>
             </QueryClientProvider>
           </AdaptersContext>
