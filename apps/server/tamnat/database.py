@@ -3,7 +3,7 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import URL, Enum, make_url
+from sqlalchemy import URL, Enum, event, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
@@ -26,14 +26,20 @@ Table.metadata.naming_convention = {
 
 # The timeout releases the row locks of a host that froze or lost its network.
 CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c idle_in_transaction_session_timeout=60s"
+# More than the number of distinct statements; psycopg's default of 100 is fewer.
+STATEMENT_CACHE_SIZE = 500
 
 
 def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def configure_connection(connection: Any, _record: object) -> None:
+    connection.driver_connection.prepared_max = STATEMENT_CACHE_SIZE
+
+
 def create_engine(settings: Settings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -41,6 +47,8 @@ def create_engine(settings: Settings) -> AsyncEngine:
         hide_parameters=True,
         connect_args={"options": CONNECTION_OPTIONS, "connect_timeout": 5},
     )
+    event.listen(engine.sync_engine, "connect", configure_connection)
+    return engine
 
 
 def build_enum_type(enum_class: type[StrEnum]) -> Any:

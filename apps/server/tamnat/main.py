@@ -1,5 +1,7 @@
 """The production entry point: `python -m tamnat.main`."""
 
+import gc
+
 import httpx
 import uvicorn
 from fastapi import FastAPI
@@ -17,6 +19,13 @@ from tamnat.notifications.push import SocketPushService
 from tamnat.realtime import create_socket_server
 
 
+def reduce_collection_pauses() -> None:
+    """A full garbage collection stops every request while it visits each object."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(10_000)
+
+
 def create_production_app() -> FastAPI:
     settings = ProductionSettings()
     socket_server = create_socket_server(settings)
@@ -30,7 +39,9 @@ def create_production_app() -> FastAPI:
         push_service=SocketPushService(socket_server),
         media_storage=DirectoryMediaStorage(settings.media_directory),
     )
-    return create_app(context)
+    app = create_app(context)
+    reduce_collection_pauses()
+    return app
 
 
 def run_server() -> None:

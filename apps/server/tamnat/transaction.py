@@ -5,12 +5,15 @@ from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass, field
 from datetime import datetime
-from functools import partial
-from typing import Annotated, NamedTuple, TypeVar
+from functools import cache, partial
+from typing import Annotated, Any, NamedTuple, TypeVar
 from uuid import UUID
 
 from fastapi import Depends
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import class_mapper
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -24,6 +27,18 @@ logger = logging.getLogger(__name__)
 
 RowT = TypeVar("RowT", bound=Table)
 Effect = Callable[[], Awaitable[None]]
+
+
+@cache
+def build_lock_query(model: type) -> SelectOfScalar[Any]:
+    """Cached, because `session.get` takes longer to build this query than PostgreSQL to run it."""
+    key_columns = enumerate(class_mapper(model).primary_key)
+    return (
+        select(model)
+        .where(*(column == bindparam(f"key_{index}") for index, column in key_columns))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
 
 
 @dataclass
@@ -49,9 +64,9 @@ class Transaction:
         Locks are taken in one order: store, branch, store customer, booking, wallet, membership,
         reward or voucher.
         """
-        row = await self.session.get(
-            model, primary_key, with_for_update={"key_share": True}, populate_existing=True
-        )
+        key_values = primary_key if isinstance(primary_key, tuple) else (primary_key,)
+        params = {f"key_{index}": value for index, value in enumerate(key_values)}
+        row: RowT | None = await self.session.scalar(build_lock_query(model), params)
         if row is None:
             raise NotFoundError(model.__name__, primary_key)
         return row
