@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from itertools import chain
-from typing import Self
+from typing import Any, Self
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -22,7 +22,7 @@ from tamnat.catalog.schemas import MAX_BUFFER_MINUTES
 from tamnat.clock import Interval, list_dates, to_bangkok_date, to_instant
 from tamnat.errors import ConflictError, ErrorCode
 from tamnat.stores.hours import ONE_DAY
-from tamnat.stores.models import Branch
+from tamnat.stores.models import Branch, Store
 from tamnat.stores.service import get_branch
 from tamnat.transaction import Transaction
 
@@ -35,9 +35,12 @@ BRANCH_SERVICE_QUERY = (
     .join(Service, col(Service.store_id) == Branch.store_id)
     .where(Branch.id == bindparam("branch_id"), Service.id == bindparam("service_id"))
 )
-BRANCH_SERVICE_LOCK_QUERY = BRANCH_SERVICE_QUERY.with_for_update(
-    key_share=True, of=Branch
-).execution_options(populate_existing=True)
+BRANCH_SERVICE_LOCK_QUERY = (
+    BRANCH_SERVICE_QUERY.add_columns(Store)
+    .join(Store, col(Store.id) == Branch.store_id)
+    .with_for_update(key_share=True, of=Branch)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -62,17 +65,31 @@ class SlotQuery:
         return cls(branch, service.id, timing, staff_id, notice)
 
 
-async def load_branch_service(
-    transaction: Transaction, branch_id: UUID, service_id: UUID, *, lock_branch: bool = False
-) -> tuple[Branch, Service]:
-    statement = BRANCH_SERVICE_LOCK_QUERY if lock_branch else BRANCH_SERVICE_QUERY
+async def fetch_branch_service_row(
+    transaction: Transaction, statement: Any, branch_id: UUID, service_id: UUID
+) -> Any:
     params = {"branch_id": branch_id, "service_id": service_id}
     row = (await transaction.session.exec(statement, params=params)).first()
     if row is None:
         message = f"branch {branch_id} has no service {service_id}"
         raise ConflictError(ErrorCode.SERVICE_UNAVAILABLE, message)
-    branch, service = row
-    return branch, service
+    return row
+
+
+async def load_branch_service(
+    transaction: Transaction, branch_id: UUID, service_id: UUID
+) -> tuple[Branch, Service]:
+    row = await fetch_branch_service_row(transaction, BRANCH_SERVICE_QUERY, branch_id, service_id)
+    return row.Branch, row.Service
+
+
+async def lock_branch_with_service(
+    transaction: Transaction, branch_id: UUID, service_id: UUID
+) -> tuple[Store, Branch, Service]:
+    row = await fetch_branch_service_row(
+        transaction, BRANCH_SERVICE_LOCK_QUERY, branch_id, service_id
+    )
+    return row.Store, row.Branch, row.Service
 
 
 async def build_service_query(

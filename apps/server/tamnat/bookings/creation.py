@@ -7,7 +7,7 @@ from sqlmodel import select
 
 from tamnat.accounts.models import User
 from tamnat.accounts.service import require_complete_profile
-from tamnat.bookings.availability import CUSTOMER_NOTICE, SlotQuery, load_branch_service
+from tamnat.bookings.availability import CUSTOMER_NOTICE, SlotQuery, lock_branch_with_service
 from tamnat.bookings.deadlines import HOLD_DURATION, REFUND_CUTOFF
 from tamnat.bookings.events import emit_queue_updates
 from tamnat.bookings.models import IS_ACTIVE, Booking, BookingStatus
@@ -99,8 +99,8 @@ async def quote_booking(
 
 async def create_booking(transaction: Transaction, customer: User, body: BookingCreate) -> UUID:
     require_complete_profile(customer)
-    branch, service = await load_branch_service(
-        transaction, body.branch_id, body.service_id, lock_branch=True
+    store, branch, service = await lock_branch_with_service(
+        transaction, body.branch_id, body.service_id
     )
     if earlier_id := await find_booking_id_by_request(transaction, customer.id, body.request_id):
         return earlier_id
@@ -110,7 +110,7 @@ async def create_booking(transaction: Transaction, customer: User, body: Booking
 
     key = CustomerKey(branch.store_id, customer.id)
     voucher = await find_voucher(transaction, key, body.voucher_code)
-    terms = calculate_terms(await get_store(transaction, key.store_id), service, voucher)
+    terms = calculate_terms(store, service, voucher)
     check_expected_amount("price_satang", body.expected_price_satang, terms.price_satang)
     check_expected_amount("deposit_satang", body.expected_deposit_satang, terms.deposit_satang)
 

@@ -53,7 +53,6 @@ async def build_quote(
         return CheckoutQuote(**dict(bill))
 
     balance_satang = await get_balance_satang(transaction, booking.customer_key)
-    membership = await transaction.session.get(Membership, booking.customer_key)
     return CheckoutQuote(
         **dict(bill),
         voucher_title=voucher.title if voucher else None,
@@ -62,7 +61,6 @@ async def build_quote(
         earned_points=calculate_earned_points(
             paid_satang=bill.paid_satang, points_per_baht=store.points_per_baht
         ),
-        level=membership.level if membership else Level.SILVER,
     )
 
 
@@ -72,7 +70,11 @@ async def quote_checkout(
     require_action(booking, BookingAction.COMPLETE, transaction.now)
     store = await get_store(transaction, booking.store_id)
     voucher = await find_checkout_voucher(transaction, booking, params.voucher_code)
-    return await build_quote(transaction, store, booking, voucher, params.final_price_satang)
+    quote = await build_quote(transaction, store, booking, voucher, params.final_price_satang)
+    if booking.customer_key:
+        membership = await transaction.session.get(Membership, booking.customer_key)
+        quote.level = membership.level if membership else Level.SILVER
+    return quote
 
 
 def check_payment(booking: Booking, quote: CheckoutQuote, body: CheckoutRequest) -> None:

@@ -1,33 +1,45 @@
 from collections.abc import Collection
-from functools import partial
+from functools import cache, partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func
+from sqlalchemy import ARRAY, Uuid, bindparam, exists, func
 from sqlalchemy.dialects.postgresql import insert as upsert
 from sqlmodel import col, insert, select, update
-from sqlmodel.sql.expression import SelectOfScalar
 
 from tamnat.notifications.models import Notification, NotificationKind, NotificationPreference
 from tamnat.notifications.schemas import NotificationContent, NotificationRead, Preferences
 from tamnat.pagination import SERIAL_KEY, Keyset, Page, PageParams
 from tamnat.transaction import Transaction
 
-
-def select_opted_out_ids(preference: Any) -> SelectOfScalar[UUID]:
-    user_id = col(NotificationPreference.user_id)
-    return select(user_id).where(user_id.in_(bindparam("user_ids")), ~preference)
-
-
 # A kind that is absent here, such as a change to money, can't be turned off.
-OPT_OUT_QUERY_BY_KIND = {
-    NotificationKind.REMINDER: select_opted_out_ids(NotificationPreference.reminders),
-    NotificationKind.QUEUE: select_opted_out_ids(NotificationPreference.queue),
-    NotificationKind.PROMOTION: select_opted_out_ids(NotificationPreference.promos),
+PREFERENCE_BY_KIND = {
+    NotificationKind.REMINDER: col(NotificationPreference.reminders),
+    NotificationKind.QUEUE: col(NotificationPreference.queue),
+    NotificationKind.PROMOTION: col(NotificationPreference.promos),
 }
 
 NEWEST_FIRST = Keyset([Notification.id], SERIAL_KEY)
-INSERT_STATEMENT = insert(Notification).returning(col(Notification.id), col(Notification.user_id))
+SHARED_COLUMN_NAMES = ["kind", "title", "body", "subject", "mentioned_user_id", "created_at"]
+
+
+@cache
+def build_insert_statement(kind: NotificationKind) -> Any:
+    """Inserts the bound values once for each of `user_ids` who has not turned `kind` off."""
+    user_id = func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))).column_valued("recipient_id")
+    values = [
+        bindparam(name, type_=getattr(Notification, name).type) for name in SHARED_COLUMN_NAMES
+    ]
+    rows = select(user_id, *values)
+    if kind in PREFERENCE_BY_KIND:
+        is_recipient = col(NotificationPreference.user_id) == user_id
+        rows = rows.where(~exists().where(is_recipient, ~PREFERENCE_BY_KIND[kind]))
+    return (
+        insert(Notification)
+        .from_select(["user_id", *SHARED_COLUMN_NAMES], rows)
+        .returning(col(Notification.id), col(Notification.user_id))
+        .execution_options(dml_strategy="raw")
+    )
 
 
 async def notify_users(
@@ -38,8 +50,7 @@ async def notify_users(
     mentioned_user_id: UUID | None = None,
 ) -> None:
     """Writes an inbox row for each user who allows `content.kind`, and pushes it after commit."""
-    recipient_ids = await filter_recipients(transaction, user_ids, content.kind)
-    if not recipient_ids:
+    if not user_ids:
         return
     values = {
         **content.model_dump(mode="json", exclude_none=True),
@@ -47,23 +58,12 @@ async def notify_users(
         "created_at": transaction.now,
     }
     rows = await transaction.session.exec(
-        INSERT_STATEMENT, params=[{**values, "user_id": user_id} for user_id in recipient_ids]
+        build_insert_statement(content.kind), params={**values, "user_ids": list(set(user_ids))}
     )
     send_push = transaction.context.push_service.send_push
     for notification_id, user_id in rows:
         notification = NotificationRead(**values, id=notification_id, read_at=None)
         transaction.run_after_commit(partial(send_push, user_id, notification.to_json()))
-
-
-async def filter_recipients(
-    transaction: Transaction, user_ids: Collection[UUID], kind: NotificationKind
-) -> set[UUID]:
-    if kind not in OPT_OUT_QUERY_BY_KIND:
-        return set(user_ids)
-    opted_out_ids = await transaction.session.exec(
-        OPT_OUT_QUERY_BY_KIND[kind], params={"user_ids": list(user_ids)}
-    )
-    return set(user_ids) - set(opted_out_ids)
 
 
 async def list_notifications(

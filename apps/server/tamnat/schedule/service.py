@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from tamnat.bookings.availability import OPERATOR_NOTICE, SlotQuery, load_branch_service
+from tamnat.bookings.availability import OPERATOR_NOTICE, SlotQuery, lock_branch_with_service
 from tamnat.bookings.creation import (
     build_booking,
     check_customer_limits,
@@ -56,8 +56,8 @@ async def create_operator_booking(
     transaction: Transaction, access: BranchAccess, body: OperatorBookingCreate
 ) -> UUID:
     operator_id = access.operator.user_id
-    branch, service = await load_branch_service(
-        transaction, access.branch.id, body.service_id, lock_branch=True
+    _, branch, service = await lock_branch_with_service(
+        transaction, access.branch.id, body.service_id
     )
     if earlier_id := await find_booking_id_by_request(transaction, operator_id, body.request_id):
         return earlier_id
