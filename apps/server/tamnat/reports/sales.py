@@ -115,11 +115,9 @@ async def group_sales(
         .group_by(foreign_key)
         .subquery()
     )
-    statement = (
-        select(col(model.name), *groups.c)
-        .join_from(groups, model, col(model.id) == groups.c.id)
-        .order_by(groups.c.sales_satang.desc(), col(model.name))
-    )
+    # With a join, PostgreSQL overestimates the number of groups and scans all of `model`.
+    name = select(model.name).where(model.id == groups.c.id).scalar_subquery().label("name")
+    statement = select(name, *groups.c).order_by(groups.c.sales_satang.desc(), name)
     return [SalesGroup.model_validate(row) for row in await transaction.session.exec(statement)]
 
 
