@@ -19,7 +19,8 @@ TOTALS_QUERY = text("""
                 WHEN 'cancelled' THEN forfeited_satang
                 WHEN 'confirmed' THEN bookings.deposit_satang + bookings.prepaid_satang
             END), 0)
-            FROM bookings LEFT JOIN receipts ON booking_id = id WHERE store_id = :store_id
+            FROM bookings LEFT JOIN receipts ON booking_id = id
+            WHERE bookings.store_id = :store_id
         ) AS retained_satang
     FROM memberships WHERE store_id = :store_id
 """)
