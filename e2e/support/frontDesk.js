@@ -11,8 +11,8 @@ import {
 import { TEST_DATE, parseTime } from './server';
 
 /** Returns a `shop`, and its `customer` with `balanceSatang` before a `booking` at 14:00. */
-export async function createBookedShop(server, { depositBaht, balanceSatang, ...overrides } = {}) {
-  const shop = await createShop(server, overrides);
+export async function createBookedShop(server, { depositBaht, balanceSatang } = {}) {
+  const shop = await createShop(server);
   const customer = await createUser(server);
   if (balanceSatang) {
     await creditWallet(shop, customer, balanceSatang);
