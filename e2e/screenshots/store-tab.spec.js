@@ -53,6 +53,12 @@ captureScreen('store-link', async ({ page, openApp }) => {
   await waitForText(page, 'แชร์ลิงก์');
 });
 
+captureScreen('store-link-save', async ({ page, openApp }) => {
+  await openApp('/Operator/ShopLink', 'owner');
+  await tapButton(page, 'บันทึกรูป QR');
+  await page.getByRole('dialog').waitFor();
+});
+
 captureScreen('store-closure-blocked', async ({ page, openApp }) => {
   await openApp('/Operator/CloseStore', 'owner');
   await waitForText(page, 'ต้องจัดการก่อนปิดร้าน');

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { pressButton, pressTab } from './actions';
 import { launchApp, server, setTime } from './app';
 import { createBooking, createUser } from '../../support/factories';
+import { callBooking, checkInBooking } from '../../support/frontDesk';
 import { TEST_DATE, parseTime } from '../../support/server';
 
 /** Returns the app's adapters. */
@@ -36,10 +37,10 @@ export async function createStaffOperator(shop) {
 /** Returns a booking on `date` that was paid in cash. The clock is left at 09:00 on that date. */
 export async function createSale(shop, customer, date = TEST_DATE) {
   await setTime(parseTime('09:00', date));
-  const { id } = await createBooking(customer, shop, { start: parseTime('10:00', date) });
-  await shop.owner.post(`/bookings/${id}/check-in`);
-  await shop.owner.post(`/bookings/${id}/call`);
-  return shop.owner.post(`/bookings/${id}/complete`, {
+  const booking = await createBooking(customer, shop, { start: parseTime('10:00', date) });
+  await checkInBooking(shop, booking);
+  await callBooking(shop, booking);
+  return shop.owner.post(`/bookings/${booking.id}/complete`, {
     requestId: randomUUID(),
     counterSatang: shop.service.priceBaht * 100,
     counterMethod: 'cash',
