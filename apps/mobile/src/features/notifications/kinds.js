@@ -21,7 +21,6 @@ export const KINDS = {
   },
   wallet: {
     icon: 'wallet-outline',
-    tone: 'success',
     getDestination: ({ storeId }) => ({
       screen: 'StoreAccount',
       params: { storeId, tab: 'wallet' },

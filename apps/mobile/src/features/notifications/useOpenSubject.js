@@ -11,22 +11,25 @@ import { useNavigation } from '@react-navigation/native';
 
 import { KINDS } from './kinds';
 import { useMarkNotificationsReadMutation } from '../../api/notifications';
-import { useOperatorSelectionStore } from '../../state/operatorSelection';
-import { useModeSwitch } from '../auth/useModeSwitch';
+import {
+  selectWorkplace,
+  setOperatorMode,
+  useOperatorSelectionStore,
+} from '../../state/operatorSelection';
 
 /** @returns {(data: AlertData) => void} Opens the subject, and marks its inbox row as read. */
 export function useOpenSubject() {
   const navigation = useNavigation();
-  const { enterOperatorMode } = useModeSwitch();
   const readMarking = useMarkNotificationsReadMutation();
 
   function openOperatorDestination({ storeId, branchId }, { operatorTab, screen, params }) {
     // A slip or a review belongs to no branch, so the operator's own selection stays.
     const selectedBranchId = useOperatorSelectionStore.getState().branchId;
-    enterOperatorMode({ storeId, branchId: branchId ?? selectedBranchId, tab: operatorTab });
-    if (screen) {
-      navigation.navigate('Operator', { screen, params });
-    }
+    selectWorkplace({ storeId, branchId: branchId ?? selectedBranchId });
+    setOperatorMode(true);
+    const tabsRoute = { name: 'OperatorTabs', state: { routes: [{ name: operatorTab }] } };
+    const routes = screen ? [tabsRoute, { name: screen, params }] : [tabsRoute];
+    navigation.reset({ routes: [{ name: 'Operator', state: { routes } }] });
   }
 
   return ({ id, kind, subject }) => {

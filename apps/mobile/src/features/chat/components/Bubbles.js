@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Photo } from '../../../components/media/Photo';
 import { Avatar, Icon, Row, Spinner, Stack, Text, Touchable } from '../../../components/ui';
-import { colors, radii, sizes, spacing } from '../../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { formatFileSize } from '../attachments';
 
 export const IMAGE_WIDTH = 208;
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
+    boxShadow: shadows.card,
   },
   incoming: { borderBottomLeftRadius: spacing.xs },
   outgoing: { borderBottomRightRadius: spacing.xs },

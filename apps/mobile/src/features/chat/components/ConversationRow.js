@@ -3,14 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { StoreAvatar } from '../../../components/StoreCover';
 import { Avatar, CountBadge, Row, Stack, Text, Touchable } from '../../../components/ui';
-import { formatRelativeDate, formatTime, getToday, toDate } from '../../../lib/dates';
 import { joinParts } from '../../../lib/text';
 import { sizes, spacing } from '../../../theme';
+import { formatRowTime } from '../../notifications/rowTime';
 import { describeAttachment } from '../attachments';
 import { getPeerName, useThreadDraft, useThreadOutbox } from '../threads';
-
-const formatLastTime = (instant) =>
-  toDate(instant) === getToday() ? formatTime(instant) : formatRelativeDate(instant);
 
 /** What has not been sent yet comes before the last message, unless that is unread. */
 function buildPreview({ conversation, ownSide, outboxMessage, draft }) {
@@ -41,7 +38,7 @@ export function ConversationRow({ conversation, ownSide }) {
     color,
   } = buildPreview({ conversation, ownSide, outboxMessage, draft });
   const name = getPeerName(conversation, ownSide);
-  const time = formatLastTime(lastAt);
+  const time = formatRowTime(lastAt);
   return (
     <Touchable
       aria-label={joinParts(name, unreadCount > 0 && `ยังไม่อ่าน ${unreadCount} ข้อความ`, text, time)}

@@ -2,9 +2,16 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { PendingMessage } from './PendingMessage';
 import { SentMessage } from './SentMessage';
-import { ThreadPlaceholder } from './ThreadPlaceholder';
-import { EmptyState, RefetchErrorNotice, ScrollBody, Spinner, Stack } from '../../../components/ui';
-import { sizes, spacing } from '../../../theme';
+import { ThreadSkeleton } from './ThreadSkeleton';
+import {
+  EmptyState,
+  QueryPlaceholder,
+  RefetchErrorNotice,
+  ScrollBody,
+  Spinner,
+  Stack,
+} from '../../../components/ui';
+import { colors, sizes, spacing } from '../../../theme';
 
 const EMPTY_MESSAGES_BY_OWN_SIDE = {
   customer: 'ถามเรื่องบริการ ราคา หรือส่งรูปให้ร้านดูได้เลย',
@@ -16,6 +23,9 @@ const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: sizes.t
 
 /** A virtualized list of the `rows` of `query`, with the newest at the bottom. */
 export function MessageList({ ref, query, rows, ownSide, userId }) {
+  if (rows.length === 0 && query.isLoading) {
+    return <ThreadSkeleton />;
+  }
   if (rows.length === 0) {
     return (
       <ScrollBody>
@@ -26,7 +36,7 @@ export function MessageList({ ref, query, rows, ownSide, userId }) {
             message={EMPTY_MESSAGES_BY_OWN_SIDE[ownSide]}
           />
         ) : (
-          <ThreadPlaceholder query={query} />
+          <QueryPlaceholder query={query} />
         )}
       </ScrollBody>
     );
@@ -64,13 +74,14 @@ export function MessageList({ ref, query, rows, ownSide, userId }) {
         aria-label="ข้อความในแชท"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHOR}
+        style={styles.list}
         contentContainerStyle={styles.content}
         data={rows}
         renderItem={renderRow}
         onEndReached={handleEndReached}
         ListFooterComponent={
           <Stack>
-            {!query.data && <ThreadPlaceholder query={query} />}
+            {!query.data && <QueryPlaceholder query={query} skeletonCount={1} />}
             {query.isFetchingNextPage && <Spinner />}
           </Stack>
         }
@@ -81,5 +92,7 @@ export function MessageList({ ref, query, rows, ownSide, userId }) {
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.lg },
+  // The list is inverted, so this border is drawn under the header.
+  list: { borderBottomWidth: 1, borderBottomColor: colors.outline },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

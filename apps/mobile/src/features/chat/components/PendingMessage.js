@@ -46,7 +46,7 @@ function UploadProgress({ requestId }) {
 function FailureActions({ message }) {
   const { requestId, errorCode } = message;
   return (
-    <Stack align="flex-end" style={styles.failure}>
+    <Stack style={styles.failure}>
       <Stack accessible role="alert" align="flex-end">
         <Row gap="xs">
           <Icon name="alert-circle-outline" color="error" size={sizes.iconSmall} />
@@ -60,7 +60,7 @@ function FailureActions({ message }) {
       </Stack>
       <Row wrap gap="xl" justify="flex-end" style={styles.actions}>
         <TextLink
-          label="ลบ"
+          label="ลบข้อความ"
           icon="trash-can-outline"
           color="secondaryText"
           onPress={() => removeOutboxMessage(requestId)}
@@ -91,6 +91,6 @@ export function PendingMessage({ message, isLastOfGroup }) {
 
 const styles = StyleSheet.create({
   progress: { width: IMAGE_WIDTH, marginTop: spacing.xs },
-  failure: { maxWidth: '85%' },
+  failure: { alignSelf: 'stretch' },
   actions: { paddingVertical: spacing.md, marginTop: -spacing.sm },
 });

@@ -16,12 +16,12 @@ import { useIsOnline } from '../../../lib/useIsOnline';
 import { PermissionPrompt } from '../components/PermissionPrompt';
 
 const PREFERENCE_ROWS = [
-  { name: 'reminders', icon: 'alarm', title: 'เตือนก่อนถึงนัด', subtitle: 'ล่วงหน้า 1 วัน และ 1 ชั่วโมง' },
+  { name: 'reminders', icon: 'alarm', title: 'เตือนก่อนถึงนัด', subtitle: '1 วัน และ 1 ชั่วโมง' },
   {
     name: 'queue',
     icon: 'bullhorn-outline',
     title: 'สถานะคิว',
-    subtitle: 'เมื่อเช็กอิน ถึงคิว และเสร็จสิ้น',
+    subtitle: 'เช่น เมื่อถึงคิวของคุณ',
   },
   { name: 'promos', icon: 'tag-outline', title: 'โปรโมชัน', subtitle: 'จากร้านโปรดของคุณ' },
 ];

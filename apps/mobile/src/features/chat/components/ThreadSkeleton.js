@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { QueryPlaceholder, Stack } from '../../../components/ui';
+import { Stack } from '../../../components/ui';
 import { colors, radii, sizes } from '../../../theme';
 
 const BUBBLE_LAYOUTS = [
@@ -10,13 +10,17 @@ const BUBBLE_LAYOUTS = [
   { alignSelf: 'flex-end', width: '65%' },
 ];
 
-/** A `QueryPlaceholder` whose skeleton has the shape of a conversation. */
-export function ThreadPlaceholder({ query }) {
-  if (!query.isLoading) {
-    return <QueryPlaceholder query={query} />;
-  }
+export function ThreadSkeleton() {
   return (
-    <Stack accessible role="progressbar" aria-label="กำลังโหลด" gap="md">
+    <Stack
+      accessible
+      role="progressbar"
+      aria-label="กำลังโหลด"
+      grow
+      justify="flex-end"
+      gap="md"
+      padding="lg"
+    >
       {BUBBLE_LAYOUTS.map((layout) => (
         <View key={layout.width} style={[styles.bubble, layout]} />
       ))}
