@@ -1,6 +1,6 @@
 import { useStoreAccountQuery } from '../../../api/storeAccounts';
 import { usePaymentSettingsQuery } from '../../../api/wallet';
-import { Button, EmptyState, QueryScreen, ScrollBody } from '../../../components/ui';
+import { EmptyState, QueryScreen, ScrollBody } from '../../../components/ui';
 import { parseInteger } from '../../../lib/numbers';
 import { DiscardDraftButton } from '../components/DiscardDraftButton';
 import { TopupForm } from '../components/TopupForm';

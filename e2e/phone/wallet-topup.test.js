@@ -1,0 +1,152 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+import { createBooking, createShop, createUser, savePaymentSettings } from '../support/factories';
+import { createTopup } from '../support/walletFactories';
+import { fillField, pressButton, pressRadio } from './support/actions';
+import { launchApp, quitApp, server } from './support/app';
+import { createPickedImage, device } from './support/device';
+import { networkLink } from './support/networkLink';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+let shop;
+let customer;
+
+beforeEach(async () => {
+  shop = await createShop(server);
+  customer = await createUser(server);
+  await savePaymentSettings(shop, { depositBaht: 150, tiers: [{ minBaht: 1000, bonusPct: 5 }] });
+  device.pickedFile = createPickedImage();
+});
+
+const openWallet = () => launchApp({ user: customer, path: `/wallets/${shop.store.id}` });
+
+const openTopup = () => launchApp({ user: customer, path: `/wallets/${shop.store.id}/topup` });
+
+async function pickSlip(source = 'เลือกจากคลังรูป') {
+  await pressButton('เลือกรูปหรือถ่ายสลิป');
+  await pressButton(source);
+}
+
+async function approvePendingTopup() {
+  const { items } = await shop.owner.get(`/stores/${shop.store.id}/topups/pending`);
+  await shop.owner.post(`/stores/${shop.store.id}/topups/${items[0].id}/approve`);
+}
+
+test('a submitted slip shows as pending and leaves the balance unchanged', async () => {
+  openWallet();
+  await pressButton('เติมเงิน');
+  await pressRadio('฿1,000');
+  await pickSlip();
+
+  await pressButton('ส่งสลิป ฿1,000');
+  await pressButton('เสร็จสิ้น');
+
+  expect(await screen.findByRole('button', { name: 'เติมเงิน ฿1,000' })).toHaveTextContent(
+    /รอตรวจสลิป/,
+  );
+  expect(screen.getByText('฿0.00')).toBeOnTheScreen();
+});
+
+test('approval of 1,000 baht at a 5% tier adds 1,050 baht to the open wallet', async () => {
+  await createTopup(server, customer, shop, { amountBaht: 1000 });
+  openWallet();
+  await screen.findByText('รอตรวจสลิป');
+
+  await approvePendingTopup();
+
+  expect(await screen.findByText('฿1,050.00')).toBeOnTheScreen();
+  expect(await screen.findByText('+฿1,050')).toBeOnTheScreen();
+});
+
+test('an amount typed in Thai digits gets its bonus and its QR code', async () => {
+  openTopup();
+  await pressRadio('อื่น ๆ');
+
+  await fillField('จำนวนเงิน', '๑,๒๕๐');
+
+  expect(await screen.findByText(/ได้รับ ฿1,312.50/)).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: 'QR พร้อมเพย์ ฿1,250' })).toBeOnTheScreen();
+});
+
+test('an amount above the limit gets an error and no QR code', async () => {
+  openTopup();
+  await pressRadio('อื่น ๆ');
+
+  await fillField('จำนวนเงิน', '50001');
+
+  expect(await screen.findByRole('alert', { name: /100 ถึง 50,000/ })).toBeOnTheScreen();
+  expect(screen.queryByText('บันทึกรูป QR')).not.toBeOnTheScreen();
+});
+
+test('the account number is copied without separators', async () => {
+  openTopup();
+
+  await pressButton('คัดลอกเลขบัญชี');
+
+  expect(setStringAsync).toHaveBeenCalledWith('0123456789');
+});
+
+test('a file can be attached after the camera is denied', async () => {
+  device.isCameraAllowed = false;
+  openTopup();
+  await pickSlip('ถ่ายรูป');
+  await screen.findByText(/ยังไม่ได้รับอนุญาตให้ใช้กล้อง/);
+
+  await pressButton('เลือกไฟล์');
+
+  expect(await screen.findByText('แนบสลิปแล้ว')).toBeOnTheScreen();
+});
+
+test('a failed upload is retried without picking the slip again', async () => {
+  openTopup();
+  await screen.findByText('3. แนบสลิป');
+  networkLink.setReachable(false);
+  await pickSlip();
+  await screen.findByText(/เชื่อมต่อไม่ได้/);
+  networkLink.setReachable(true);
+
+  await pressButton('แนบอีกครั้ง');
+
+  expect(await screen.findByText('แนบสลิปแล้ว')).toBeOnTheScreen();
+});
+
+test('the amount and the slip survive a restart', async () => {
+  openTopup();
+  await pressRadio('฿3,000');
+  await pickSlip();
+  await screen.findByText('แนบสลิปแล้ว');
+
+  await quitApp();
+  openWallet();
+  await pressButton('ทำรายการต่อ');
+  await pressButton('ส่งสลิป ฿3,000');
+
+  expect(await screen.findByText('ส่งสลิปให้ร้านแล้ว')).toBeOnTheScreen();
+});
+
+test('a slip that is already pending is refused', async () => {
+  await createTopup(server, customer, shop);
+  openTopup();
+  await pressRadio('฿500');
+  await pickSlip();
+
+  await pressButton('ส่งสลิป ฿500');
+
+  expect(await screen.findByText(/สลิปนี้เคยส่งให้ร้านแล้ว/)).toBeOnTheScreen();
+});
+
+test('an approved top-up of the shortfall confirms an unpaid hold', async () => {
+  const booking = await createBooking(customer, shop);
+  launchApp({ user: customer, path: `/bookings/${booking.id}` });
+  await pressButton('เติมเงินเพื่อจ่ายมัดจำ');
+  await pickSlip();
+  await pressButton('ส่งสลิป ฿150');
+  await pressButton('กลับไปที่การจอง');
+  await screen.findByText('ร้านกำลังตรวจสลิปของคุณ');
+
+  await approvePendingTopup();
+
+  expect(await screen.findByRole('status', { name: 'ยืนยันแล้ว' })).toBeOnTheScreen();
+});
