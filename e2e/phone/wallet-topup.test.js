@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { setStringAsync } from 'expo-clipboard';
+import * as Clipboard from 'expo-clipboard';
 
 import { createBooking, createShop, createUser, savePaymentSettings } from '../support/factories';
 import { createTopup } from '../support/walletFactories';
@@ -7,8 +7,6 @@ import { fillField, pressButton, pressRadio } from './support/actions';
 import { launchApp, quitApp, server } from './support/app';
 import { createPickedImage, device } from './support/device';
 import { networkLink } from './support/networkLink';
-
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 let shop;
 let customer;
@@ -81,6 +79,7 @@ test('an amount above the limit gets an error and no QR code', async () => {
 });
 
 test('the account number is copied without separators', async () => {
+  const setStringAsync = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
   openTopup();
 
   await pressButton('คัดลอกเลขบัญชี');

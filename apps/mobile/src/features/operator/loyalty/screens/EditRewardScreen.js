@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { useRewardsQuery, useSaveRewardMutation } from '../../../../api/loyalty';
@@ -9,8 +8,8 @@ import {
   TextField,
   useZodForm,
 } from '../../../../components/form';
+import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
 import { ListCard, QueryScreen } from '../../../../components/ui';
-import { showToast } from '../../../../state/toast';
 import { REWARD_KINDS } from '../../../loyalty/rewards';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { SettingsCard } from '../components/SettingsCard';
@@ -74,20 +73,14 @@ function RewardFields({ control }) {
 }
 
 function RewardForm({ storeId, reward }) {
-  const navigation = useNavigation();
   const form = useZodForm(rewardSchema, toFormValues(reward));
   const { dirtyFields } = useFormState({ control: form.control });
   const mutation = useSaveRewardMutation(storeId, reward?.id);
-
-  function handleSaved() {
-    showToast('บันทึกของรางวัลแล้ว');
-    navigation.goBack();
-  }
+  const saveReward = useSubmitAndGoBack(mutation, 'บันทึกของรางวัลแล้ว');
 
   function handleSubmit({ stock, ...fields }) {
     // An unedited `stock` would undo the redemptions made since the form was opened.
-    const body = dirtyFields.stock ? { ...fields, stock } : fields;
-    mutation.mutate(body, { onSuccess: handleSaved });
+    saveReward(dirtyFields.stock ? { ...fields, stock } : fields);
   }
 
   return (

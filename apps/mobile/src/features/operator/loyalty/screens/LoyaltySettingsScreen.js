@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useLoyaltySettingsQuery, useSaveLoyaltySettingsMutation } from '../../../../api/loyalty';
 import { FormBody, TextField, useZodForm } from '../../../../components/form';
+import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
 import { Icon, Notice, QueryScreen, Row, Stack } from '../../../../components/ui';
 import { MAX_AMOUNT_BAHT, createIntegerSchema } from '../../../../lib/validation';
-import { showToast } from '../../../../state/toast';
 import { LEVELS } from '../../../loyalty/levels';
 import { formatEarningRule } from '../../../loyalty/points';
 import { useWorkplace } from '../../workplace/useWorkplace';
@@ -57,21 +56,12 @@ function EarningRuleFields({ control }) {
 }
 
 function LoyaltySettingsForm({ storeId, settings }) {
-  const navigation = useNavigation();
   const form = useZodForm(schema, toFormValues(settings));
   const mutation = useSaveLoyaltySettingsMutation(storeId);
-
-  function handleSaved() {
-    showToast('บันทึกแต้มและระดับสมาชิกแล้ว');
-    navigation.goBack();
-  }
+  const saveSettings = useSubmitAndGoBack(mutation, 'บันทึกแต้มและระดับสมาชิกแล้ว');
 
   return (
-    <FormBody
-      form={form}
-      mutation={mutation}
-      onSubmit={(body) => mutation.mutate(body, { onSuccess: handleSaved })}
-    >
+    <FormBody form={form} mutation={mutation} onSubmit={saveSettings}>
       <SettingsCard
         icon="star-plus-outline"
         title="การสะสมแต้ม"

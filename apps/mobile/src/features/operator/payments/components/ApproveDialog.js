@@ -1,20 +1,17 @@
 import { useReviewTopupMutation } from '../../../../api/topups';
+import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
 import { ConfirmDialog, Stack, SummaryRow } from '../../../../components/ui';
-import { playSuccessHaptic } from '../../../../lib/haptics';
 import { formatSatang, formatSatangChange } from '../../../../lib/money';
 import { formatCustomerName } from '../../../../lib/text';
-import { showToast } from '../../../../state/toast';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
-export function ApproveDialog({ topup, onReviewed, onClose }) {
+export function ApproveDialog({ topup, onClose }) {
   const { storeId } = useWorkplace();
   const mutation = useReviewTopupMutation(storeId, topup.id, 'approve');
-
-  function handleApproved() {
-    playSuccessHaptic();
-    showToast(`อนุมัติแล้ว ${formatSatang(topup.amountSatang)} เข้ากระเป๋าลูกค้า`);
-    onReviewed();
-  }
+  const approveTopup = useSubmitAndGoBack(
+    mutation,
+    `อนุมัติแล้ว ${formatSatang(topup.amountSatang)} เข้ากระเป๋าลูกค้า`,
+  );
 
   return (
     <ConfirmDialog
@@ -22,7 +19,7 @@ export function ApproveDialog({ topup, onReviewed, onClose }) {
       message="สลิปไม่ได้ยืนยันว่าเงินเข้า กรุณาดูยอดในบัญชีธนาคารของร้านก่อน อนุมัติแล้วย้อนกลับไม่ได้"
       confirmLabel="ได้รับแล้ว อนุมัติ"
       mutation={mutation}
-      onConfirm={() => mutation.mutate(undefined, { onSuccess: handleApproved })}
+      onConfirm={approveTopup}
       onClose={onClose}
     >
       <Stack gap="sm">

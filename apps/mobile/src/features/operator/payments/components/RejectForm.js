@@ -3,25 +3,21 @@ import { z } from 'zod';
 
 import { useReviewTopupMutation } from '../../../../api/topups';
 import { TextField, useZodForm } from '../../../../components/form';
+import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
 import { Button, Chip, ErrorNotice, Row } from '../../../../components/ui';
 import { reasonSchema } from '../../../../lib/validation';
-import { showToast } from '../../../../state/toast';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 const COMMON_REASONS = ['ไม่พบยอดเงินเข้า', 'ยอดเงินไม่ตรง', 'รูปสลิปไม่ชัด', 'โอนผิดบัญชี'];
 
 const schema = z.object({ reason: reasonSchema });
 
-export function RejectForm({ topup, onReviewed }) {
+export function RejectForm({ topup }) {
   const { storeId } = useWorkplace();
   const mutation = useReviewTopupMutation(storeId, topup.id, 'reject');
   const { control, setValue, handleSubmit } = useZodForm(schema, { reason: '' });
   const currentReason = useWatch({ control, name: 'reason' });
-
-  function handleRejected() {
-    showToast('แจ้งเหตุผลให้ลูกค้าแล้ว');
-    onReviewed();
-  }
+  const rejectTopup = useSubmitAndGoBack(mutation, 'แจ้งเหตุผลให้ลูกค้าแล้ว');
 
   return (
     <>
@@ -48,7 +44,7 @@ export function RejectForm({ topup, onReviewed }) {
         variant="danger"
         label="ยืนยันไม่อนุมัติ"
         isLoading={mutation.isPending}
-        onPress={handleSubmit((body) => mutation.mutate(body, { onSuccess: handleRejected }))}
+        onPress={handleSubmit(rejectTopup)}
       />
     </>
   );

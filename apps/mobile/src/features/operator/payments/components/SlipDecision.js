@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ApproveDialog } from './ApproveDialog';
@@ -10,7 +9,6 @@ const MIN_BUTTON_WIDTH = 140;
 
 /** The buttons that decide a pending `topup`, or else the decision. */
 export function SlipDecision({ topup }) {
-  const navigation = useNavigation();
   const [decision, setDecision] = useState(null);
   const closeOverlay = () => setDecision(null);
   return (
@@ -36,12 +34,10 @@ export function SlipDecision({ topup }) {
           {topup.operatorName && <SummaryRow label="ทำรายการโดย" value={topup.operatorName} />}
         </>
       )}
-      {decision === 'approve' && (
-        <ApproveDialog topup={topup} onReviewed={navigation.goBack} onClose={closeOverlay} />
-      )}
+      {decision === 'approve' && <ApproveDialog topup={topup} onClose={closeOverlay} />}
       {decision === 'reject' && (
         <Sheet title="ไม่อนุมัติสลิป" onClose={closeOverlay}>
-          <RejectForm topup={topup} onReviewed={navigation.goBack} />
+          <RejectForm topup={topup} />
         </Sheet>
       )}
     </>

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { usePaymentSettingsQuery, useSavePaymentSettingsMutation } from '../../../../api/wallet';
 import { FormBody, TextField, useZodForm } from '../../../../components/form';
+import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
 import { QueryScreen } from '../../../../components/ui';
-import { showToast } from '../../../../state/toast';
 import { SettingsCard } from '../../loyalty/components/SettingsCard';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { BankAccountFields } from '../components/BankAccountFields';
@@ -11,21 +9,12 @@ import { TierFields } from '../components/TierFields';
 import { paymentSettingsSchema, toFormValues } from '../paymentSettingsForm';
 
 function PaymentSettingsForm({ storeId, settings }) {
-  const navigation = useNavigation();
   const form = useZodForm(paymentSettingsSchema, toFormValues(settings));
   const mutation = useSavePaymentSettingsMutation(storeId);
-
-  function handleSaved() {
-    showToast('บันทึกการรับเงินแล้ว');
-    navigation.goBack();
-  }
+  const saveSettings = useSubmitAndGoBack(mutation, 'บันทึกการรับเงินแล้ว');
 
   return (
-    <FormBody
-      form={form}
-      mutation={mutation}
-      onSubmit={(body) => mutation.mutate(body, { onSuccess: handleSaved })}
-    >
+    <FormBody form={form} mutation={mutation} onSubmit={saveSettings}>
       <SettingsCard icon="bank-outline" title="บัญชีรับเงิน" description="ใช้พร้อมเพย์ บัญชีธนาคาร หรือทั้งคู่">
         <BankAccountFields control={form.control} />
       </SettingsCard>
