@@ -8,7 +8,7 @@ import {
   redeemReward,
   saveLoyaltySettings,
 } from '../support/walletFactories';
-import { fillField, pressButton, pressRadio } from './support/actions';
+import { fillField, pressButton, pressRadio, pressTab } from './support/actions';
 import { launchApp, server } from './support/app';
 
 const ITEM_REWARD = { title: 'เซรั่มบำรุงผม', kind: 'item', value: 0, stock: 5 };
@@ -20,8 +20,10 @@ beforeEach(async () => {
   await saveLoyaltySettings(shop);
 });
 
-function openScreen(routeName, adapters) {
-  launchApp({ user: shop.owner, path: `/Operator/${routeName}`, adapters });
+async function openStoreShortcut(label, adapters) {
+  launchApp({ user: shop.owner, isOperatorMode: true, adapters });
+  await pressTab('ร้าน');
+  await pressButton(label);
 }
 
 async function createVoucher(reward) {
@@ -32,7 +34,7 @@ async function createVoucher(reward) {
 
 describe('loyalty settings', () => {
   test('the earning rule is saved as points per baht amount', async () => {
-    openScreen('LoyaltySettings');
+    await openStoreShortcut('แต้มสมาชิก');
     await fillField('ลูกค้าได้รับ', '2');
     await fillField('ทุกยอดจ่าย', '25');
 
@@ -44,7 +46,7 @@ describe('loyalty settings', () => {
   });
 
   test("Platinum's threshold must be above Gold's", async () => {
-    openScreen('LoyaltySettings');
+    await openStoreShortcut('แต้มสมาชิก');
     await fillField('เป็นแพลทินัมเมื่อใช้บริการครบ', '2000');
 
     await pressButton('บันทึก');
@@ -55,7 +57,7 @@ describe('loyalty settings', () => {
 
 describe('reward setup', () => {
   test('a new item is listed with its cost and stock', async () => {
-    openScreen('RewardSetup');
+    await openStoreShortcut('ของรางวัล');
     await pressButton('เพิ่มของรางวัล');
     await pressButton('ส่วนลดเป็นบาท');
     await pressRadio('สินค้าหรือของแถม');
@@ -70,7 +72,7 @@ describe('reward setup', () => {
 
   test('saving does not restore stock that was redeemed while the form was open', async () => {
     const reward = await createReward(shop, ITEM_REWARD);
-    openScreen('RewardSetup');
+    await openStoreShortcut('ของรางวัล');
     await pressButton('เซรั่มบำรุงผม');
     await fillField('แต้มที่ใช้แลก', '120');
     await createVoucher(reward);
@@ -82,7 +84,7 @@ describe('reward setup', () => {
 
   test('clearing the stock makes it unlimited', async () => {
     await createReward(shop, ITEM_REWARD);
-    openScreen('RewardSetup');
+    await openStoreShortcut('ของรางวัล');
     await pressButton('เซรั่มบำรุงผม');
     await fillField('จำนวนที่เหลือให้แลก', '');
 
@@ -97,7 +99,7 @@ describe('reward setup', () => {
 
 describe('voucher scan', () => {
   async function lookUpCode(code) {
-    openScreen('VoucherScan');
+    await openStoreShortcut('สแกนคูปอง');
     await fillField('รหัสคูปอง', code);
     await pressButton('ตรวจสอบคูปอง');
   }
@@ -105,7 +107,7 @@ describe('voucher scan', () => {
   test('handing over a scanned item uses its voucher', async () => {
     const { code } = await createVoucher(await createReward(shop, ITEM_REWARD));
     const QrScanner = ({ onScan }) => <Button title="scan" onPress={() => onScan(code)} />;
-    openScreen('VoucherScan', { QrScanner });
+    await openStoreShortcut('สแกนคูปอง', { QrScanner });
     await pressButton('สแกน QR คูปอง');
     await pressButton(/scan/i);
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createBooking, createShop, createUser, savePaymentSettings } from '../support/factories';
 import { createTopup } from '../support/walletFactories';
-import { fillField, pressButton, pressRadio } from './support/actions';
+import { fillField, pressButton, pressRadio, pressTab } from './support/actions';
 import { launchApp, quitApp, resetApp, server } from './support/app';
 
 let shop;
@@ -13,16 +13,19 @@ beforeEach(async () => {
   customer = await createUser(server);
 });
 
+async function openOperatorTab(label) {
+  launchApp({ user: shop.owner, isOperatorMode: true });
+  await pressTab(label);
+}
+
 describe('slip review', () => {
   beforeEach(() =>
     savePaymentSettings(shop, { depositBaht: 100, tiers: [{ minBaht: 1000, bonusPct: 5 }] }),
   );
 
-  const openSlips = () => launchApp({ user: shop.owner, path: '/Operator/OperatorTabs/Slips' });
-
   async function openPendingSlip() {
     const topup = await createTopup(server, customer, shop, { amountBaht: 1000 });
-    openSlips();
+    await openOperatorTab('สลิป');
     await pressButton('คุณมะลิ');
     return topup;
   }
@@ -76,7 +79,7 @@ describe('slip review', () => {
   });
 
   test('the tab counts a slip as soon as it arrives', async () => {
-    openSlips();
+    await openOperatorTab('สลิป');
     await screen.findByText('ไม่มีสลิปรอตรวจ');
 
     await createTopup(server, customer, shop);
@@ -90,7 +93,7 @@ describe('slip review', () => {
     await createBooking(customer, shop);
     await createTopup(server, customer, shop);
 
-    openSlips();
+    await openOperatorTab('สลิป');
 
     expect(await screen.findByText(/การจองรอมัดจำ อีก 1\d:\d\d นาที/)).toBeOnTheScreen();
   });
@@ -98,7 +101,8 @@ describe('slip review', () => {
 
 describe('payment settings', () => {
   async function fillBankAccount(accountNumber) {
-    launchApp({ user: shop.owner, path: '/Operator/PaymentSettings' });
+    await openOperatorTab('ร้าน');
+    await pressButton('การรับเงิน');
     await fillField('ชื่อบัญชี', 'บจก. ใบเตย แฮร์');
     await pressButton('เลือกธนาคาร');
     await pressRadio('ธนาคารกสิกรไทย');

@@ -1,3 +1,4 @@
+import { client } from '@tamnat/mobile/src/api/client';
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
@@ -123,6 +124,26 @@ test('the amount and the slip survive a restart', async () => {
   await pressButton('ส่งสลิป ฿3,000');
 
   expect(await screen.findByText('ส่งสลิปให้ร้านแล้ว')).toBeOnTheScreen();
+});
+
+test('resending after a lost response and a restart creates one top-up', async () => {
+  openTopup();
+  await pressRadio('฿500');
+  await pickSlip();
+  await screen.findByText('แนบสลิปแล้ว');
+  jest.spyOn(client, 'post').mockImplementationOnce(async (url, body) => {
+    await customer.post(url, body);
+    throw new Error(`the response to ${url} was lost`);
+  });
+  await pressButton('ส่งสลิป ฿500');
+  await screen.findByText(/กรุณาลองอีกครั้ง/);
+  await quitApp();
+
+  openTopup();
+  await pressButton('ส่งสลิป ฿500');
+
+  await screen.findByText('ส่งสลิปให้ร้านแล้ว');
+  expect((await customer.get(`/me/stores/${shop.store.id}/wallet-entries`)).items).toHaveLength(1);
 });
 
 test('a slip that is already pending is refused', async () => {

@@ -1,7 +1,5 @@
 import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
-import { createBooking, createShop, createUser, savePaymentSettings } from '../support/factories';
-import { parseTime } from '../support/server';
-import { createTopup } from '../support/walletFactories';
+import { createShop, savePaymentSettings } from '../support/factories';
 
 const SLIPS_PATH = '/Operator/OperatorTabs/Slips';
 const SETTINGS_PATH = '/Operator/PaymentSettings';
@@ -12,11 +10,7 @@ async function openPendingSlip(page, openApp) {
   await waitForText(page, 'ยอดที่แจ้งโอน');
 }
 
-captureScreen('slips', async ({ page, openApp, server, seed }) => {
-  const customer = await createUser(server, 'กตัญญู น้ำผึ้งพระจันทร์เจริญรุ่งเรืองวงศ์');
-  const shop = { ...seed, service: seed.services[0] };
-  await createBooking(customer, shop, { start: parseTime('17:00', '2027-01-19') });
-  await createTopup(server, customer, shop, { amountBaht: 100 });
+captureScreen('slips', async ({ page, openApp }) => {
   await openApp(SLIPS_PATH, 'owner');
   await waitForText(page, 'การจองรอมัดจำ');
 });

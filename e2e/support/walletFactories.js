@@ -3,12 +3,11 @@ import { readFileSync } from 'node:fs';
 
 import { createBooking } from './factories';
 
-const DEFAULT_SLIP_IMAGE = readFileSync(require.resolve('@tamnat/mobile/assets/icon.png'));
+const SLIP_IMAGE = readFileSync(require.resolve('@tamnat/mobile/assets/icon.png'));
 
-export async function createTopup(server, customer, shop, options = {}) {
-  const { amountBaht = 1000, image = DEFAULT_SLIP_IMAGE } = options;
+export async function createTopup(server, customer, shop, { amountBaht = 1000 } = {}) {
   const body = new FormData();
-  body.append('file', new Blob([image]), 'slip');
+  body.append('file', new Blob([SLIP_IMAGE]), 'slip');
   const response = await fetch(`${server.url}/media?purpose=slip`, {
     method: 'POST',
     headers: { Authorization: `Bearer ${customer.token}` },

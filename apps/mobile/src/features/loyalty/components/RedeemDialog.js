@@ -1,6 +1,7 @@
+import { RewardIcon } from './RewardIcon';
 import { VoucherSheet } from './VoucherSheet';
 import { useRedeemRewardMutation } from '../../../api/loyalty';
-import { ConfirmDialog, SummaryRow } from '../../../components/ui';
+import { ConfirmDialog, ListRow, SummaryRow } from '../../../components/ui';
 import { playSuccessHaptic } from '../../../lib/haptics';
 import { useRequestId } from '../../../lib/useRequestId';
 import { formatPoints } from '../points';
@@ -15,7 +16,7 @@ export function RedeemDialog({ account, reward, onClose }) {
   }
   return (
     <ConfirmDialog
-      title={`แลก ${reward.title}?`}
+      title="แลกของรางวัลนี้?"
       message="คุณจะได้คูปองที่ใช้ได้ภายใน 90 วัน แลกแล้วขอคืนแต้มไม่ได้"
       confirmLabel={`ใช้ ${formatPoints(reward.costPoints)}`}
       mutation={mutation}
@@ -24,7 +25,11 @@ export function RedeemDialog({ account, reward, onClose }) {
       }
       onClose={onClose}
     >
-      <SummaryRow label="สิทธิ์" value={formatBenefit(reward)} />
+      <ListRow
+        title={reward.title}
+        subtitle={formatBenefit(reward)}
+        leading={<RewardIcon kind={reward.kind} />}
+      />
       <SummaryRow label="ตอนนี้คุณมี" value={formatPoints(account.membership.points)} />
     </ConfirmDialog>
   );

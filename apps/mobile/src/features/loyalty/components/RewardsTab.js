@@ -43,7 +43,7 @@ export function RewardsTab({ accountQuery }) {
           <EmptyState
             icon="gift-outline"
             title="ร้านยังไม่มีของรางวัล"
-            message="แต้มของคุณยังอยู่ครบ และแลกได้เมื่อร้านเพิ่มของรางวัล"
+            message="เก็บแต้มไว้แลกเมื่อร้านเพิ่มของรางวัลได้"
           />
         }
       />

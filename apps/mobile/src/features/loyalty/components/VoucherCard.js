@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { RewardIcon } from './RewardIcon';
 import { VoucherSheet } from './VoucherSheet';
-import { ListCard, ListRow, Pill } from '../../../components/ui';
+import { Icon, ListCard, ListRow } from '../../../components/ui';
 import { formatVoucherValidity } from '../rewards';
 
 export function VoucherCard({ voucher }) {
@@ -15,8 +15,7 @@ export function VoucherCard({ voucher }) {
           title={voucher.title}
           subtitle={formatVoucherValidity(voucher)}
           leading={<RewardIcon kind={voucher.kind} isAvailable={isActive} />}
-          trailing={isActive && <Pill icon="qrcode" label="ดู QR" />}
-          hasChevron={false}
+          trailing={isActive && <Icon name="qrcode" />}
           onPress={isActive ? () => setIsSheetOpen(true) : undefined}
         />
       </ListCard>

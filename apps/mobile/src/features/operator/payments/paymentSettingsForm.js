@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { extractDigits } from '../../../lib/numbers';
+import { extractDigits, formatNumber } from '../../../lib/numbers';
 import { isMobileNumber, toNationalDigits } from '../../../lib/phone';
 import { allowBlank, createIntegerSchema, createNameSchema } from '../../../lib/validation';
 import { MAX_TOPUP_BAHT, topupAmountSchema } from '../../wallet/topupRules';
@@ -66,10 +66,10 @@ export function toFormValues(settings) {
     bankAccountNumber: settings.bankAccountNumber ?? '',
     bankAccountName: settings.bankAccountName ?? '',
     promptpayId: settings.promptpayId ?? '',
-    depositBaht: `${settings.depositBaht}`,
+    depositBaht: formatNumber(settings.depositBaht),
     tiers: settings.tiers.map(({ minBaht, bonusPct }) => ({
-      minBaht: `${minBaht}`,
-      bonusPct: `${bonusPct}`,
+      minBaht: formatNumber(minBaht),
+      bonusPct: formatNumber(bonusPct),
     })),
   };
 }

@@ -5,7 +5,7 @@ import { Chip, Grid, Input, Text } from '../../../components/ui';
 import { formatBaht } from '../../../lib/money';
 import { MAX_TOPUP_BAHT, MIN_TOPUP_BAHT, topupAmountSchema } from '../topupRules';
 
-const MIN_CHIP_WIDTH = 80;
+const CHIP_WIDTH_PER_CHARACTER = 12;
 
 function CustomAmountField({ amountText, onChange }) {
   // "1" and "15" are on the way to "1500", so text this short is not yet an error.
@@ -39,6 +39,7 @@ export function AmountPicker({ presets, amountText, onChange }) {
   const matchingPreset = presets.find(({ amountBaht }) => `${amountBaht}` === amountText);
   const [isCustomSelected, setIsCustomSelected] = useState(false);
   const isCustom = isCustomSelected || (amountText !== '' && !matchingPreset);
+  const longestLabel = formatBaht(presets.at(-1).amountBaht);
 
   function selectPreset({ amountBaht }) {
     setIsCustomSelected(false);
@@ -52,7 +53,7 @@ export function AmountPicker({ presets, amountText, onChange }) {
 
   return (
     <>
-      <Grid role="radiogroup" minColumnWidth={MIN_CHIP_WIDTH}>
+      <Grid role="radiogroup" minColumnWidth={longestLabel.length * CHIP_WIDTH_PER_CHARACTER}>
         {presets.map((preset) => (
           <Chip
             key={preset.amountBaht}

@@ -28,7 +28,7 @@ export function PromptPayQr({ promptpayId, amountBaht }) {
               {title}
             </Text>
             <Text variant="caption" align="center">
-              บันทึกรูป แล้วเลือกรูปนี้ตอนสแกนในแอปธนาคาร
+              บันทึกรูป แล้วนำไปสแกนในแอปธนาคาร
             </Text>
           </Stack>
           <Button

@@ -20,7 +20,7 @@ export function TopupSuccess({ storeId, submittedEntry, hasHold }) {
             ส่งสลิปให้ร้านแล้ว
           </Text>
           <Text color="secondaryText" align="center">
-            เงินจะเข้ากระเป๋าเมื่อร้านอนุมัติ ไม่ต้องโอนซ้ำ
+            {'เงินจะเข้ากระเป๋าเมื่อร้านอนุมัติ\nไม่ต้องโอนซ้ำ'}
           </Text>
         </Stack>
         <Card>

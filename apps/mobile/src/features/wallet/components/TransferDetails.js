@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 
 import { PromptPayQr } from './PromptPayQr';
-import { ListCard, ListRow, TextLink } from '../../../components/ui';
+import { Avatar, ListCard, ListRow, TextLink } from '../../../components/ui';
 import { showToast } from '../../../state/toast';
 import { findBank, formatAccountNumber } from '../banks';
 import { formatPromptPayId } from '../promptPay';
@@ -25,6 +25,13 @@ export function TransferDetails({ settings, amountBaht }) {
       {promptpayId && amountBaht && (
         <PromptPayQr promptpayId={promptpayId} amountBaht={amountBaht} />
       )}
+      {promptpayId && !amountBaht && (
+        <ListRow
+          title="QR พร้อมเพย์"
+          subtitle="จะแสดงเมื่อเลือกจำนวนเงินแล้ว"
+          leading={<Avatar isSquare icon="qrcode" />}
+        />
+      )}
       <ListRow title={bankAccountName} subtitle="ชื่อบัญชี" />
       {bankAccountNumber && (
         <ListRow
@@ -33,7 +40,7 @@ export function TransferDetails({ settings, amountBaht }) {
           trailing={<CopyLink name="เลขบัญชี" text={bankAccountNumber} />}
         />
       )}
-      {promptpayId && (
+      {promptpayId && !bankAccountNumber && (
         <ListRow
           title={formatPromptPayId(promptpayId)}
           subtitle="พร้อมเพย์"

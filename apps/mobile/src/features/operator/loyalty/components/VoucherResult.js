@@ -28,7 +28,7 @@ function VoucherDetails({ voucher }) {
           isAvailable={voucher.status === 'active'}
           size={sizes.thumbnail}
         />
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="section" align="center">
           {voucher.title}
         </Text>
       </Stack>
@@ -83,8 +83,8 @@ export function VoucherResult({ storeId, voucher, onReset }) {
       </Footer>
       {isDialogOpen && (
         <ConfirmDialog
-          title={`มอบ ${voucher.title}?`}
-          message={`คูปองของ${formatCustomerName(voucher.customerName)}จะถูกใช้ และย้อนกลับไม่ได้`}
+          title="มอบของรางวัลนี้?"
+          message={`คูปอง “${voucher.title}” ของ${formatCustomerName(voucher.customerName)}จะถูกใช้ และย้อนกลับไม่ได้`}
           confirmLabel="ยืนยันการมอบ"
           mutation={mutation}
           onConfirm={() => mutation.mutate(voucher.code, { onSuccess: handleFulfilled })}

@@ -5,6 +5,7 @@ import { useLoyaltySettingsQuery, useSaveLoyaltySettingsMutation } from '../../.
 import { FormBody, TextField, useZodForm } from '../../../../components/form';
 import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
 import { Icon, Notice, QueryScreen, Row, Stack } from '../../../../components/ui';
+import { formatNumber } from '../../../../lib/numbers';
 import { MAX_AMOUNT_BAHT, createIntegerSchema } from '../../../../lib/validation';
 import { LEVELS } from '../../../loyalty/levels';
 import { formatEarningRule } from '../../../loyalty/points';
@@ -24,7 +25,7 @@ const schema = earningRuleSchema
   });
 
 const toFormValues = (settings) =>
-  Object.fromEntries(Object.entries(settings).map(([name, value]) => [name, `${value}`]));
+  Object.fromEntries(Object.entries(settings).map(([name, value]) => [name, formatNumber(value)]));
 
 function EarningRuleFields({ control }) {
   const { data: rule } = earningRuleSchema.safeParse(useWatch({ control }));
@@ -76,7 +77,7 @@ function LoyaltySettingsForm({ storeId, settings }) {
             control={form.control}
             name={`${level}ThresholdBaht`}
             label={`เป็น${LEVELS[level].label}เมื่อใช้บริการครบ`}
-            leading={<Icon name={LEVELS[level].icon} color={LEVELS[level].tone} />}
+            leading={<Icon name={LEVELS[level].icon} />}
             unit="บาท"
             inputMode="numeric"
           />

@@ -8,6 +8,7 @@ import {
   QueryList,
   Row,
   Screen,
+  Text,
 } from '../../../../components/ui';
 import { joinParts } from '../../../../lib/text';
 import { RewardIcon } from '../../../loyalty/components/RewardIcon';
@@ -19,11 +20,13 @@ function RewardRow({ reward: { title, kind, costPoints, stock, active }, onPress
   return (
     <ListRow
       title={title}
-      subtitle={joinParts(formatPoints(costPoints), stock > 0 && formatStock(stock))}
       leading={<RewardIcon kind={kind} isAvailable={active && stock !== 0} />}
       onPress={onPress}
     >
-      <Row wrap gap="xs">
+      <Row wrap>
+        <Text variant="caption">
+          {joinParts(formatPoints(costPoints), stock > 0 && formatStock(stock))}
+        </Text>
         {!active && <Pill tone="neutral" label="ปิดการแลก" />}
         {stock === 0 && <Pill tone="error" label="หมดแล้ว" />}
       </Row>
@@ -49,7 +52,7 @@ export function RewardSetupScreen({ navigation }) {
           <EmptyState
             icon="gift-outline"
             title="ยังไม่มีของรางวัล"
-            message="เพิ่มส่วนลดหรือของแถม ให้ลูกค้าใช้แต้มแลกและกลับมาอีก"
+            message="เพิ่มส่วนลดหรือของแถมให้ลูกค้าแลก"
           />
         }
       />

@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { useReviewTopupMutation } from '../../../../api/topups';
 import { TextField, useZodForm } from '../../../../components/form';
 import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
-import { Button, Chip, ErrorNotice, Row } from '../../../../components/ui';
+import { Button, Chip, ErrorNotice, Grid } from '../../../../components/ui';
 import { reasonSchema } from '../../../../lib/validation';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
+const MIN_CHIP_WIDTH = 140;
 const COMMON_REASONS = ['ไม่พบยอดเงินเข้า', 'ยอดเงินไม่ตรง', 'รูปสลิปไม่ชัด', 'โอนผิดบัญชี'];
 
 const schema = z.object({ reason: reasonSchema });
@@ -21,16 +22,17 @@ export function RejectForm({ topup }) {
 
   return (
     <>
-      <Row wrap role="radiogroup">
+      <Grid role="radiogroup" minColumnWidth={MIN_CHIP_WIDTH}>
         {COMMON_REASONS.map((reason) => (
           <Chip
             key={reason}
+            isTile
             label={reason}
             isSelected={reason === currentReason}
             onPress={() => setValue('reason', reason, { shouldValidate: true })}
           />
         ))}
-      </Row>
+      </Grid>
       <TextField
         control={control}
         name="reason"

@@ -18,11 +18,7 @@ function PaymentSettingsForm({ storeId, settings }) {
       <SettingsCard icon="bank-outline" title="บัญชีรับเงิน" description="ใช้พร้อมเพย์ บัญชีธนาคาร หรือทั้งคู่">
         <BankAccountFields control={form.control} />
       </SettingsCard>
-      <SettingsCard
-        icon="calendar-check-outline"
-        title="มัดจำ"
-        description="หักจากกระเป๋าเงินของลูกค้าตอนจอง"
-      >
+      <SettingsCard icon="calendar-check-outline" title="มัดจำ" description="หักจากกระเป๋าลูกค้าตอนจอง">
         <TextField
           control={form.control}
           name="depositBaht"
@@ -32,11 +28,7 @@ function PaymentSettingsForm({ storeId, settings }) {
           inputMode="numeric"
         />
       </SettingsCard>
-      <SettingsCard
-        icon="gift-outline"
-        title="โบนัสเติมเงิน"
-        description="ลูกค้าได้โบนัสของขั้นสูงสุดที่ยอดเติมถึง"
-      >
+      <SettingsCard icon="gift-outline" title="โบนัสเติมเงิน" description="คิดจากขั้นสูงสุดที่ยอดเติมถึง">
         <TierFields control={form.control} />
       </SettingsCard>
     </FormBody>

@@ -22,7 +22,7 @@ function SlipsEmptyState({ isPending }) {
       <EmptyState
         icon="bank-outline"
         title="ร้านยังไม่เปิดรับเติมเงิน"
-        message="ลูกค้าจะเติมเงินได้ เมื่อเจ้าของร้านระบุบัญชีธนาคารหรือพร้อมเพย์"
+        message="ลูกค้าเติมเงินได้เมื่อเจ้าของร้านระบุบัญชีรับเงิน"
         action={isOwner && { label: 'ระบุบัญชีรับเงิน', onPress: openSettings }}
       />
     );
