@@ -66,7 +66,7 @@ test('an amount typed in Thai digits gets its bonus and its QR code', async () =
   await fillField('จำนวนเงิน', '๑,๒๕๐');
 
   expect(await screen.findByText(/ได้รับ ฿1,312.50/)).toBeOnTheScreen();
-  expect(screen.getByRole('img', { name: 'QR พร้อมเพย์ ฿1,250' })).toBeOnTheScreen();
+  expect(await screen.findByRole('img', { name: 'QR พร้อมเพย์ ฿1,250' })).toBeOnTheScreen();
 });
 
 test('an amount above the limit gets an error and no QR code', async () => {

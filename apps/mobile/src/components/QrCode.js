@@ -1,24 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
+import { OnDemand } from './OnDemand';
 import { useAdapters } from '../adapters/context';
 import { showToast } from '../state/toast';
 import { colors, spacing } from '../theme';
 
 export function QrCode({ value, label, size, svgRef }) {
   return (
-    <View accessible role="img" aria-label={label}>
-      <QRCode
-        value={value}
-        size={size}
-        quietZone={spacing.md}
-        color={colors.heading}
-        backgroundColor={colors.surface}
-        getRef={svgRef}
-      />
-    </View>
+    <OnDemand name="QrCode" importModule={() => import('react-native-qrcode-svg')}>
+      {({ default: QRCode }) => (
+        <View accessible role="img" aria-label={label}>
+          <QRCode
+            value={value}
+            size={size}
+            quietZone={spacing.md}
+            color={colors.heading}
+            backgroundColor={colors.surface}
+            getRef={svgRef}
+          />
+        </View>
+      )}
+    </OnDemand>
   );
 }
 

@@ -1,21 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import { PromptPayQr } from './PromptPayQr';
-import { Avatar, ListCard, ListRow, TextLink } from '../../../components/ui';
-import { showToast } from '../../../state/toast';
+import { CopyLink } from '../../../components/CopyLink';
+import { Avatar, ListCard, ListRow } from '../../../components/ui';
 import { findBank, formatAccountNumber } from '../banks';
 import { formatPromptPayId } from '../promptPay';
-
-function CopyLink({ name, text }) {
-  async function copyText() {
-    const isCopied = await setStringAsync(text);
-    showToast(isCopied ? `คัดลอก${name}แล้ว` : `คัดลอก${name}ไม่สำเร็จ`);
-  }
-
-  return (
-    <TextLink icon="content-copy" label="คัดลอก" aria-label={`คัดลอก${name}`} onPress={copyText} />
-  );
-}
 
 /** `amountBaht` is undefined until the customer has chosen a valid amount. */
 export function TransferDetails({ settings, amountBaht }) {
