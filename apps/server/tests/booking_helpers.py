@@ -1,17 +1,17 @@
-"""Requests that tests of bookings, the queue and the schedule share."""
+"""Requests that change bookings, availability and roles."""
 
 from uuid import uuid4
 
-from tests.helpers import parse_time
+from tests.helpers import parse_success, parse_time, post_with_request_id
 
 
-async def request_action(client, booking, action, **body):
-    return await client.post(f"/bookings/{booking['id']}/{action}", json=body)
+async def request_action(client, booking, action, **fields):
+    return await post_with_request_id(client, f"/bookings/{booking['id']}/{action}", **fields)
 
 
-async def run_action(client, booking, action, **body):
+async def run_action(client, booking, action, **fields):
     """Like `request_action`, but fails on an error response and returns the JSON."""
-    return await client.post_json(f"/bookings/{booking['id']}/{action}", **body)
+    return parse_success(await request_action(client, booking, action, **fields))
 
 
 async def get_booking(client, booking):
@@ -36,15 +36,3 @@ async def request_closed_dates(client, branch, dates, *, is_closed=True):
 
 async def revoke_staff_role(owner_client, store, staff_client):
     return await owner_client.delete(f"/stores/{store['id']}/team/{staff_client.user.id}")
-
-
-def list_pushes(context, client, kind):
-    return [
-        push
-        for user_id, push in context.push_service.pushes
-        if user_id == client.user.id and push["kind"] == kind
-    ]
-
-
-def list_push_titles(context, client, kind):
-    return [push["title"] for push in list_pushes(context, client, kind)]

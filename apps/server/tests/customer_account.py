@@ -1,12 +1,7 @@
 from tamnat.stores.customers import CustomerKey, register_customer
 from tamnat.transaction import begin_transaction
-from tests.money_helpers import (
-    create_reward,
-    encode_unique_slip,
-    parse_success,
-    post_with_request_id,
-    select_columns,
-)
+from tests.helpers import parse_success, post_with_request_id, select_columns
+from tests.money_helpers import create_reward, encode_unique_slip
 
 
 class CustomerAccount:

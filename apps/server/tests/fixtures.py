@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import create_branch, create_service, create_staff, create_store
-from tests.helpers import TEST_DATE, format_time, parse_time
+from tests.helpers import TEST_DATE, format_time, parse_success, parse_time
 
 
 @pytest.fixture
@@ -70,9 +70,7 @@ def create_booking(request_booking):
     """Like `request_booking`, but fails on an error response and returns the booking."""
 
     async def send_request(*arguments, **fields):
-        response = await request_booking(*arguments, **fields)
-        assert response.is_success, response.text
-        return response.json()
+        return parse_success(await request_booking(*arguments, **fields))
 
     return send_request
 

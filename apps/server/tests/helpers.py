@@ -2,6 +2,7 @@ import asyncio
 from collections import defaultdict
 from datetime import datetime
 from io import BytesIO
+from uuid import uuid4
 
 import httpx
 import socketio
@@ -25,6 +26,28 @@ def format_time(iso_instant):
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+def parse_success(response):
+    assert response.is_success, response.text
+    return response.json() if response.content else None
+
+
+def sort_status_codes(responses):
+    return sorted(response.status_code for response in responses)
+
+
+def select_fields(row, *names):
+    return tuple(row[name] for name in names)
+
+
+def select_columns(rows, *names):
+    return [select_fields(row, *names) for row in rows]
+
+
+async def post_with_request_id(client, url, **fields):
+    """Sends a new `requestId`, unless `fields` has one."""
+    return await client.post(url, json={"requestId": uuid4()} | fields)
 
 
 async def wait_until(predicate):
@@ -67,15 +90,11 @@ class ApiClient(httpx.AsyncClient):
     async def get_json(self, url, **params):
         """Fails on an error response, and omits `params` that are None."""
         given_params = {name: value for name, value in params.items() if value is not None}
-        response = await self.get(url, params=given_params)
-        assert response.is_success, response.text
-        return response.json()
+        return parse_success(await self.get(url, params=given_params))
 
     async def post_json(self, url, **body):
         """Fails on an error response."""
-        response = await self.post(url, json=body)
-        assert response.is_success, response.text
-        return response.json() if response.content else None
+        return parse_success(await self.post(url, json=body))
 
     async def upload_file(self, content, purpose="photo", file_name="photo.jpg"):
         files = {"file": (file_name, content)}
@@ -94,7 +113,7 @@ class SocketClient(socketio.AsyncClient):
         await wait_until(lambda: self.payloads_by_event[event])
         return self.payloads_by_event[event].pop(0)
 
-    async def list_received(self, event):
+    async def list_received_payloads(self, event):
         """A round trip comes first, so that everything emitted earlier has arrived."""
         await self.call("slots:subscribe", {"branchId": None})
         return self.payloads_by_event[event]

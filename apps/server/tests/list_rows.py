@@ -1,25 +1,17 @@
 """Adds rows to the API's lists. `ids` has the ids of a store, branch, service and staff member."""
 
-from itertools import count
 from uuid import uuid4
 
+from tests.booking_helpers import run_action
 from tests.factories import create_branch, create_service, create_staff
 from tests.helpers import encode_image, parse_time
+from tests.money_helpers import complete_booking, encode_unique_slip, save_payment_settings
 
 NEXT_DATE = "2027-01-16"
-PAYMENT_SETTINGS = {
-    "bankCode": None,
-    "bankAccountNumber": None,
-    "bankAccountName": "ใบเตย",
-    "promptpayId": "0812345678",
-    "depositBaht": 0,
-    "tiers": [],
-}
-slip_widths = count(10)
 
 
 async def create_catalog(owner, store):
-    await owner.put(f"/stores/{store['id']}/payment-settings", json=PAYMENT_SETTINGS)
+    await save_payment_settings(owner, store)
     return await extend_catalog(owner, store, await create_branch(owner, store))
 
 
@@ -41,10 +33,9 @@ async def create_walk_in(owner, customer, ids):
 
 
 async def create_reviewed_booking(owner, customer, ids):
-    url = f"/bookings/{(await create_walk_in(owner, customer, ids))['id']}"
-    payment = {"requestId": uuid4(), "counterSatang": 50_000, "counterMethod": "cash"}
-    await owner.post_json(f"{url}/complete", **payment)
-    await customer.post_json(f"{url}/review", stars=5)
+    booking = await create_walk_in(owner, customer, ids)
+    await complete_booking(owner, booking, counterSatang=50_000)
+    await run_action(customer, booking, "review", stars=5)
 
 
 async def create_conflict_and_waitlist_entry(owner, customer, ids):
@@ -56,7 +47,7 @@ async def create_conflict_and_waitlist_entry(owner, customer, ids):
 
 
 async def submit_topup(customer, ids):
-    slip = await customer.upload_file(encode_image(size=(next(slip_widths), 10)), "slip")
+    slip = await customer.upload_file(encode_unique_slip(), "slip")
     url = f"/me/stores/{ids['storeId']}/topups"
     return await customer.post_json(
         url, requestId=uuid4(), amountBaht=100, slipKey=slip.json()["key"]

@@ -2,10 +2,11 @@
 
 import pytest
 
+from tests.booking_helpers import run_action
 from tests.customer_account import create_account
 from tests.factories import create_branch, create_staff
 from tests.helpers import parse_time
-from tests.money_helpers import perform_action, save_payment_settings
+from tests.money_helpers import save_payment_settings
 
 
 @pytest.fixture
@@ -55,7 +56,7 @@ async def deposit_booking(deposit_account, create_booking):
 @pytest.fixture
 async def prepaid_booking(customer_client, deposit_booking):
     """`deposit_booking` with its other 400 baht prepaid, which leaves a balance of 500 baht."""
-    return await perform_action(customer_client, deposit_booking, "prepay")
+    return await run_action(customer_client, deposit_booking, "prepay")
 
 
 @pytest.fixture
@@ -64,6 +65,6 @@ def mark_no_show(clock, owner_client):
 
     async def send_request(booking):
         clock.set_time(parse_time("17:00"))
-        return await perform_action(owner_client, booking, "mark-no-show")
+        return await run_action(owner_client, booking, "mark-no-show")
 
     return send_request

@@ -28,7 +28,7 @@ def test_migrations_match_models(database_url):
 
 
 @pytest.mark.parametrize("name", ["secret_key", "database_url"])
-def test_production_settings_have_no_default_for(name, monkeypatch):
+def test_production_setting_is_required(name, monkeypatch):
     monkeypatch.delenv(name.upper(), raising=False)
 
     with pytest.raises(ValidationError, match=f"{name}\n  Field required"):

@@ -28,36 +28,36 @@ def removal(request, customer_client, owner_client, store):
     }[request.param]
 
 
-async def test_balance_blocks(removal, approved_topup):
+async def test_balance_blocks_removal(removal, approved_topup):
     assert await removal.list_blockers() == [("balance", 1, 30_000)]
     assert get_error(await removal.send_request()) == (409, removal.error_code)
 
 
-async def test_pending_topup_blocks(removal, pending_topup):
+async def test_pending_topup_blocks_removal(removal, pending_topup):
     assert await removal.list_blockers() == [("pending_topup", 1, 30_000)]
     assert get_error(await removal.send_request()) == (409, removal.error_code)
 
 
-async def test_active_bookings_block(removal, customer_client, booking, create_booking):
+async def test_active_bookings_block_removal(removal, customer_client, booking, create_booking):
     await create_booking(customer_client, "16:00")
 
     assert await removal.list_blockers() == [("active_booking", 2, 0)]
     assert get_error(await removal.send_request()) == (409, removal.error_code)
 
 
-async def test_payout_unblocks(removal, account, approved_topup):
+async def test_payout_unblocks_removal(removal, account, approved_topup):
     await account.request_payout(30_000, 30_000)
 
     assert (await removal.send_request()).status_code == 204
 
 
-async def test_topup_rejection_unblocks(removal, account, pending_topup):
+async def test_topup_rejection_unblocks_removal(removal, account, pending_topup):
     await account.reject_topup(pending_topup)
 
     assert (await removal.send_request()).status_code == 204
 
 
-async def test_cancellation_unblocks(removal, customer_client, booking):
+async def test_cancellation_unblocks_removal(removal, customer_client, booking):
     await customer_client.post_json(f"/bookings/{booking['id']}/cancel")
 
     assert (await removal.send_request()).status_code == 204

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.money_helpers import complete_booking, perform_action
+from tests.booking_helpers import run_action
+from tests.money_helpers import complete_booking
 
 
 @pytest.fixture
@@ -27,7 +28,7 @@ async def test_completion_below_deposit_creates_no_balance(owner_client, store, 
 
 
 async def test_cancellation_keeps_deposit_forfeited(owner_client, store, no_show):
-    booking = await perform_action(owner_client, no_show, "cancel-by-store", reason="บันทึกผิด")
+    booking = await run_action(owner_client, no_show, "cancel-by-store", reason="บันทึกผิด")
 
     assert (booking["status"], booking["forfeitedSatang"]) == ("cancelled", 10_000)
     assert await owner_client.get_json(f"/stores/{store['id']}/closure/blockers") == []

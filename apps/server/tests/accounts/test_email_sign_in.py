@@ -7,7 +7,7 @@ from sqlmodel import select
 from tamnat.accounts.models import EmailCode
 from tamnat.errors import ErrorCode, UpstreamError
 from tamnat.transaction import begin_transaction
-from tests.helpers import get_error
+from tests.helpers import get_error, sort_status_codes
 
 EMAIL = "mali@example.com"
 
@@ -94,7 +94,7 @@ async def test_code_is_stored_as_hash(context, code):
 async def test_simultaneous_requests_send_one_code(anonymous_client):
     responses = await asyncio.gather(*(request_code(anonymous_client) for _ in range(3)))
 
-    assert sorted(response.status_code for response in responses) == [204, 429, 429]
+    assert sort_status_codes(responses) == [204, 429, 429]
 
 
 async def test_sixth_code_in_an_hour_is_refused(anonymous_client, clock):

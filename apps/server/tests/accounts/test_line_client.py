@@ -114,10 +114,10 @@ async def test_error_reply_maps_to_code(
     body = {"error": "invalid_request", "error_description": description}
     line_api.responses_by_path[VERIFY_PATH] = httpx.Response(status_code, json=body)
 
-    with pytest.raises(AppError) as raised:
+    with pytest.raises(AppError) as error_info:
         await line_client.verify_liff_token(id_token=encode_id_token("2000"), access_token="a")
 
-    assert raised.value.code == expected_code
+    assert error_info.value.code == expected_code
 
 
 async def test_liff_token_is_verified_for_its_channel(line_client, line_api):

@@ -1,5 +1,6 @@
-from tests.booking_helpers import list_push_titles, list_pushes, request_action, run_action
+from tests.booking_helpers import request_action, run_action
 from tests.helpers import get_error
+from tests.notification_helpers import list_push_titles, list_pushes
 
 
 async def test_cancellation_frees_slot(customer_client, booking, list_slot_times):

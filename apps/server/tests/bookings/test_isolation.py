@@ -81,9 +81,9 @@ async def test_branch_subscriber_receives_no_booking_event(
 
     await run_action(customer_client, booking, "cancel")
 
-    assert len(await socket.list_received("slots:update")) == 1
-    assert await socket.list_received("queue:update") == []
-    assert await socket.list_received("notification:new") == []
+    assert len(await socket.list_received_payloads("slots:update")) == 1
+    assert await socket.list_received_payloads("queue:update") == []
+    assert await socket.list_received_payloads("notification:new") == []
 
 
 async def test_open_socket_receives_nothing_after_revocation(
@@ -94,5 +94,5 @@ async def test_open_socket_receives_nothing_after_revocation(
 
     await create_booking(customer_client)
 
-    assert await socket.list_received("queue:update") == []
-    assert await socket.list_received("notification:new") == []
+    assert await socket.list_received_payloads("queue:update") == []
+    assert await socket.list_received_payloads("notification:new") == []

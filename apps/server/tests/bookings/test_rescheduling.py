@@ -1,8 +1,9 @@
 import asyncio
 
-from tests.booking_helpers import get_booking, list_push_titles, request_action
+from tests.booking_helpers import get_booking, request_action
 from tests.factories import create_staff, update_service
-from tests.helpers import TEST_DATE, format_time, get_error, parse_time
+from tests.helpers import TEST_DATE, format_time, get_error, parse_time, sort_status_codes
+from tests.notification_helpers import list_push_titles
 
 
 async def request_reschedule(client, booking, time_of_day, date=TEST_DATE):
@@ -23,7 +24,7 @@ async def test_booking_moves_to_overlapping_time(customer_client, booking):
     assert (moved_booking["id"], format_time(moved_booking["start"])) == (booking["id"], "14:30")
 
 
-async def test_lost_time_leaves_booking_unchanged(
+async def test_taken_slot_leaves_booking_unchanged(
     customer_client, other_client, booking, create_booking
 ):
     await create_booking(other_client, "15:00")
@@ -44,7 +45,7 @@ async def test_one_of_two_simultaneous_reschedules_succeeds(
         request_reschedule(other_client, other_booking, "16:00"),
     )
 
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert sort_status_codes(responses) == [200, 409]
 
 
 async def test_reschedule_requires_thirty_minutes_notice(customer_client, booking, clock):
@@ -93,5 +94,5 @@ async def test_reschedule_emits_slots_update_for_both_dates(
 
     await request_reschedule(customer_client, booking, "14:00", "2027-01-16")
 
-    events = await socket.list_received("slots:update")
+    events = await socket.list_received_payloads("slots:update")
     assert [event["date"] for event in events] == ["2027-01-15", "2027-01-16"]

@@ -4,9 +4,10 @@ from datetime import timedelta
 import pytest
 
 from dev.context import run_all_jobs
-from tests.booking_helpers import list_push_titles, list_pushes, run_action
+from tests.booking_helpers import run_action
 from tests.factories import build_hours, create_branch, create_staff, update_service
 from tests.helpers import TEST_DATE, get_error, parse_time
+from tests.notification_helpers import list_push_titles, list_pushes
 
 EXPECTED_TITLE = "วันที่ 15 ม.ค. มีเวลาว่างแล้ว"
 
@@ -127,7 +128,7 @@ async def test_another_user_cannot_delete_entry(customer_client, other_client, e
     assert await other_client.get_json("/me/waitlist") == [entry]
 
 
-async def test_entry_lapses_with_its_day(context, clock, other_client, entry):
+async def test_entry_expires_after_its_date(context, clock, other_client, entry):
     clock.set_time(parse_time("00:00", "2027-01-16"))
 
     await run_all_jobs(context)
@@ -136,7 +137,7 @@ async def test_entry_lapses_with_its_day(context, clock, other_client, entry):
     assert list_pushes(context, other_client, "waitlist") == []
 
 
-async def test_entry_lapses_with_deactivated_service(
+async def test_entry_is_deleted_when_service_is_deactivated(
     context, clock, owner_client, other_client, store, service, entry
 ):
     await update_service(owner_client, store, service, active=False)

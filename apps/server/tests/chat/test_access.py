@@ -1,5 +1,6 @@
 import pytest
 
+from tests.booking_helpers import revoke_staff_role
 from tests.chat.helpers import open_chat
 from tests.helpers import get_error
 
@@ -7,8 +8,8 @@ from tests.helpers import get_error
 async def test_other_customer_receives_no_events(customer_chat, owner_chat, other_chat):
     await owner_chat.mark_read(await customer_chat.send_message("สวัสดี"))
 
-    assert await other_chat.socket.list_received("message:new") == []
-    assert await other_chat.socket.list_received("message:read") == []
+    assert await other_chat.socket.list_received_payloads("message:new") == []
+    assert await other_chat.socket.list_received_payloads("message:read") == []
 
 
 @pytest.mark.parametrize(
@@ -46,14 +47,14 @@ async def test_store_cannot_read_header_of_user_who_is_not_its_customer(owner_cl
 async def revoked_chat(connect_socket, owner_client, staff_client, customer_client, store):
     """Its socket was opened before the staff role was revoked."""
     chat = await open_chat(connect_socket, staff_client, store, customer_client)
-    await owner_client.delete(f"/stores/{store['id']}/team/{staff_client.user.id}")
+    await revoke_staff_role(owner_client, store, staff_client)
     return chat
 
 
 async def test_revoked_staff_receives_no_message(customer_chat, revoked_chat):
     await customer_chat.send_message("สวัสดี")
 
-    assert await revoked_chat.socket.list_received("message:new") == []
+    assert await revoked_chat.socket.list_received_payloads("message:new") == []
 
 
 async def test_revoked_staff_cannot_send(booking, revoked_chat):

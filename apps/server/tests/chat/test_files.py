@@ -35,7 +35,9 @@ async def test_image_is_served_inline_as_jpeg(customer_chat, owner_client):
     ],
     ids=["html", "svg", "html_named_jpg"],
 )
-async def test_markup_is_only_a_download(customer_chat, owner_client, content, file_name):
+async def test_markup_is_served_as_binary_attachment(
+    customer_chat, owner_client, content, file_name
+):
     file = await customer_chat.send_file(content, file_name)
 
     headers = (await owner_client.get(file["url"])).headers

@@ -18,8 +18,8 @@ async def test_every_operator_receives_customer_message(customer_chat, owner_cha
     message = await customer_chat.send_message("ว่างไหมคะ")
 
     expected_events = [message | {"storeName": "ใบเตย แฮร์สตูดิโอ"}]
-    assert await owner_chat.socket.list_received("message:new") == expected_events
-    assert await staff_chat.socket.list_received("message:new") == expected_events
+    assert await owner_chat.socket.list_received_payloads("message:new") == expected_events
+    assert await staff_chat.socket.list_received_payloads("message:new") == expected_events
 
 
 async def test_customer_receives_store_message(booking, customer_chat, staff_chat):
@@ -40,7 +40,7 @@ async def test_second_device_of_sender_receives_message(customer_chat, connect_s
 async def test_events_arrive_in_sending_order(customer_chat, owner_chat):
     await customer_chat.send_messages("1", "2", "3")
 
-    events = await owner_chat.socket.list_received("message:new")
+    events = await owner_chat.socket.list_received_payloads("message:new")
     assert [event["text"] for event in events] == ["1", "2", "3"]
 
 
@@ -64,7 +64,7 @@ async def test_simultaneous_repeats_deliver_one_message(customer_chat, owner_cha
     )
 
     assert await owner_chat.list_texts() == ["สวัสดี"]
-    assert len(await owner_chat.socket.list_received("message:new")) == 1
+    assert len(await owner_chat.socket.list_received_payloads("message:new")) == 1
 
 
 async def test_request_id_is_unique_across_conversations(customer_chat, other_client):

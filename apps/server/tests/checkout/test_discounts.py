@@ -3,16 +3,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.helpers import get_error
-from tests.money_helpers import (
-    complete_booking,
-    perform_action,
-    quote_checkout,
-    request_checkout,
-    select_fields,
-    serve_booking,
-    sort_status_codes,
-)
+from tests.booking_helpers import run_action
+from tests.helpers import get_error, select_fields, sort_status_codes
+from tests.money_helpers import complete_booking, quote_checkout, request_checkout, serve_booking
 
 
 @pytest.mark.parametrize(
@@ -30,7 +23,7 @@ async def test_discount_applies_to_final_price(
 ):
     voucher = await account.create_voucher(kind=kind, value=value)
     booking = await create_booking(account.client, voucherCode=voucher["code"])
-    await perform_action(owner_client, booking, "check-in")
+    await run_action(owner_client, booking, "check-in")
 
     quote = await quote_checkout(owner_client, booking, finalPriceSatang=final_price_satang)
 
@@ -68,7 +61,7 @@ async def test_voucher_on_prepaid_booking_refunds_discount(account, owner_client
 async def test_second_voucher_is_refused(account, owner_client, create_booking):
     first_voucher, second_voucher = await account.create_voucher(), await account.create_voucher()
     booking = await create_booking(account.client, voucherCode=first_voucher["code"])
-    await perform_action(owner_client, booking, "check-in")
+    await run_action(owner_client, booking, "check-in")
 
     response = await request_checkout(owner_client, booking, voucherCode=second_voucher["code"])
 

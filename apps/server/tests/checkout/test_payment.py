@@ -3,27 +3,17 @@ from uuid import uuid4
 
 import pytest
 
+from tests.booking_helpers import get_booking, request_action, request_operator_booking, run_action
 from tests.factories import update_service
-from tests.helpers import get_error, parse_time
-from tests.money_helpers import (
-    complete_booking,
-    list_notification_titles,
-    perform_action,
-    quote_checkout,
-    reload_booking,
-    request_action,
-    request_checkout,
-    select_fields,
-    serve_booking,
-    sort_status_codes,
-)
+from tests.helpers import get_error, parse_success, parse_time, select_fields, sort_status_codes
+from tests.money_helpers import complete_booking, quote_checkout, request_checkout, serve_booking
+from tests.notification_helpers import list_notification_titles
 
 
 @pytest.fixture
 async def guest_booking(owner_client, clock, branch, service, staff):
     clock.set_time(parse_time("10:00"))
-    body = {"requestId": uuid4(), "serviceId": service["id"], "start": None, "guestName": "สมชาย"}
-    return await owner_client.post_json(f"/branches/{branch['id']}/bookings", **body)
+    return parse_success(await request_operator_booking(owner_client, branch, service))
 
 
 async def test_quote_subtracts_deposit_from_booked_price(
@@ -58,7 +48,7 @@ async def test_customer_sees_receipt_of_split_payment(account, owner_client, wai
         counterMethod="card",
     )
 
-    assert (await reload_booking(account.client, waiting_booking))["receipt"] == {
+    assert (await get_booking(account.client, waiting_booking))["receipt"] == {
         "finalPriceSatang": 65_050,
         "priceReason": "ผมยาว",
         "discountSatang": 0,
@@ -75,14 +65,17 @@ async def test_customer_sees_receipt_of_split_payment(account, owner_client, wai
     assert await account.get_balance_satang() == 60_000
 
 
-async def test_wallet_payment_names_operator_and_notifies_customer(
-    account, staff_client, waiting_booking
-):
+async def test_wallet_payment_names_operator(account, staff_client, waiting_booking):
     await complete_booking(staff_client, waiting_booking, walletSatang=40_000)
 
     [payment, *_] = await account.list_items("wallet-entries")
     assert select_fields(payment, "amountSatang", "operatorName") == (-40_000, "ฝน")
-    assert "จ่ายค่าบริการจากกระเป๋าเงิน" in await list_notification_titles(account.client)
+
+
+async def test_wallet_payment_notifies_customer(customer_client, owner_client, waiting_booking):
+    await complete_booking(owner_client, waiting_booking, walletSatang=40_000)
+
+    assert "จ่ายค่าบริการจากกระเป๋าเงิน" in await list_notification_titles(customer_client)
 
 
 async def test_counter_payment_leaves_balance(account, owner_client, waiting_booking):
@@ -117,7 +110,7 @@ async def test_invalid_payment_changes_nothing(
     response = await request_checkout(owner_client, waiting_booking, **fields)
 
     assert get_error(response) == expected_error
-    assert await reload_booking(owner_client, waiting_booking) == waiting_booking
+    assert await get_booking(owner_client, waiting_booking) == waiting_booking
     assert await account.get_balance_satang() == 90_000
 
 
@@ -171,8 +164,8 @@ async def test_simultaneous_checkouts_at_two_branches_cannot_overdraw(
 ):
     await account.credit_wallet(700)
     second_booking = await create_booking(account.client, "16:00", branchId=second_branch["id"])
-    await perform_action(owner_client, booking, "check-in")
-    await perform_action(owner_client, second_booking, "check-in")
+    await run_action(owner_client, booking, "check-in")
+    await run_action(owner_client, second_booking, "check-in")
 
     responses = await asyncio.gather(
         request_checkout(owner_client, booking, walletSatang=50_000),
@@ -191,7 +184,7 @@ async def test_simultaneous_checkout_and_cancellation_apply_one(
         request_action(account.client, waiting_booking, "cancel"),
     )
 
-    booking = await reload_booking(owner_client, waiting_booking)
+    booking = await get_booking(owner_client, waiting_booking)
     outcome = (booking["status"], await account.get_balance_satang())
     assert outcome in [("completed", 50_000), ("cancelled", 100_000)]
 
@@ -221,7 +214,7 @@ async def test_customer_cannot_complete_booking(customer_client, waiting_booking
 
 
 async def test_staff_cannot_complete_own_booking(staff_client, create_booking):
-    booking = await perform_action(staff_client, await create_booking(staff_client), "check-in")
+    booking = await run_action(staff_client, await create_booking(staff_client), "check-in")
 
     response = await request_checkout(staff_client, booking, counterSatang=50_000)
 

@@ -5,13 +5,9 @@ from uuid import uuid4
 import pytest
 
 from tests.customer_account import CustomerAccount
-from tests.helpers import get_error
-from tests.money_helpers import (
-    list_notification_titles,
-    save_payment_settings,
-    select_fields,
-    sort_status_codes,
-)
+from tests.helpers import get_error, select_fields, sort_status_codes
+from tests.money_helpers import save_payment_settings
+from tests.notification_helpers import list_notification_titles
 
 
 async def get_latest_entry(account, resource):
@@ -19,16 +15,17 @@ async def get_latest_entry(account, resource):
     return (await account.owner_client.get_json(f"{account.customer_url}/{resource}"))["items"][0]
 
 
-async def test_balance_adjustment_records_reason_and_notifies_customer(account):
+async def test_balance_adjustment_is_recorded_in_ledger(account):
     await account.request_balance_adjustment(12_550, reason="ยอดยกมา")
 
     entry = await get_latest_entry(account, "wallet-entries")
-    assert select_fields(entry, "type", "note", "operatorName") == (
-        "adjustment",
-        "ยอดยกมา",
-        "ใบเตย",
-    )
-    assert await account.get_balance_satang() == 12_550
+    assert select_fields(entry, "type", "amountSatang") == ("adjustment", 12_550)
+    assert select_fields(entry, "note", "operatorName") == ("ยอดยกมา", "ใบเตย")
+
+
+async def test_balance_adjustment_notifies_customer(account):
+    await account.request_balance_adjustment(12_550)
+
     assert await list_notification_titles(account.client) == ["ร้านปรับยอดเงินของคุณ"]
 
 
@@ -63,12 +60,17 @@ async def test_balance_adjustment_sent_twice_applies_once(account):
     assert await account.get_balance_satang() == 500
 
 
-async def test_points_adjustment_records_reason_and_notifies_customer(account):
+async def test_points_adjustment_is_recorded_in_ledger(account):
     await account.request_points_adjustment(1200, reason="แต้มยกมา")
 
     entry = await get_latest_entry(account, "points-entries")
-    assert select_fields(entry, "reason", "note", "operatorName") == ("adjust", "แต้มยกมา", "ใบเตย")
-    assert await account.get_points() == 1200
+    assert select_fields(entry, "reason", "delta") == ("adjust", 1200)
+    assert select_fields(entry, "note", "operatorName") == ("แต้มยกมา", "ใบเตย")
+
+
+async def test_points_adjustment_notifies_customer(account):
+    await account.request_points_adjustment(1200)
+
     assert await list_notification_titles(account.client) == ["ร้านปรับแต้มของคุณ +1,200 แต้ม"]
 
 

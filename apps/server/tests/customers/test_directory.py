@@ -4,8 +4,8 @@ import pytest
 
 from tests.customer_account import create_account
 from tests.factories import create_store
-from tests.helpers import get_error
-from tests.money_helpers import select_fields, serve_booking
+from tests.helpers import get_error, select_fields
+from tests.money_helpers import serve_booking
 
 
 async def list_customers(client, store, **params):
@@ -27,7 +27,7 @@ async def second_store_account(context, clock, account, other_client):
     return second_account
 
 
-async def test_list_has_only_users_who_dealt_with_store(staff_client, other_client, store, booking):
+async def test_list_has_only_customers_of_store(staff_client, other_client, store, booking):
     assert list_names(await list_customers(staff_client, store)) == ["มะลิ"]
 
 
@@ -125,7 +125,7 @@ async def test_customer_has_separate_account_per_store(account, second_store_acc
     assert select_fields(older, "balanceSatang", "activeVoucherCount") == (30_000, 1)
 
 
-async def test_account_is_empty_before_first_dealing(other_client, account, deposit_booking):
+async def test_account_is_empty_for_unregistered_customer(other_client, account, deposit_booking):
     empty_account = await other_client.get_json(f"{account.own_url}/account")
 
     assert select_fields(empty_account, "balanceSatang", "lastActiveAt") == (0, None)

@@ -3,14 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.helpers import format_time, get_error, parse_time
-from tests.money_helpers import (
-    perform_action,
-    reload_booking,
-    request_action,
-    select_fields,
-    sort_status_codes,
-)
+from tests.booking_helpers import get_booking, request_action, run_action
+from tests.helpers import format_time, get_error, parse_time, select_fields, sort_status_codes
 
 
 async def test_booking_debits_deposit(account, deposit_booking):
@@ -89,7 +83,7 @@ async def test_simultaneous_bookings_at_two_branches_spend_balance_once(
 async def test_reschedule_takes_no_second_deposit(account, deposit_booking):
     start = parse_time("14:30")
 
-    booking = await perform_action(account.client, deposit_booking, "reschedule", start=start)
+    booking = await run_action(account.client, deposit_booking, "reschedule", start=start)
 
     assert (format_time(booking["start"]), booking["heldSatang"]) == ("14:30", 10_000)
     assert await account.list_ledger_rows() == [("topup", 100_000), ("deposit", -10_000)]
@@ -103,7 +97,7 @@ async def test_reschedule_to_taken_time_keeps_time_and_deposit(
 
     response = await request_action(customer_client, deposit_booking, "reschedule", start=start)
 
-    booking = await reload_booking(customer_client, deposit_booking)
+    booking = await get_booking(customer_client, deposit_booking)
     assert get_error(response) == (409, "slot_taken")
     assert (format_time(booking["start"]), booking["heldSatang"]) == ("14:00", 10_000)
 
@@ -124,9 +118,9 @@ async def test_prepayment_debits_amount_due(account, prepaid_booking):
 
 async def test_repeated_prepayment_returns_first_result(account, deposit_booking):
     request_id = uuid4()
-    first = await perform_action(account.client, deposit_booking, "prepay", requestId=request_id)
+    first = await run_action(account.client, deposit_booking, "prepay", requestId=request_id)
 
-    repeat = await perform_action(account.client, deposit_booking, "prepay", requestId=request_id)
+    repeat = await run_action(account.client, deposit_booking, "prepay", requestId=request_id)
 
     assert repeat == first
     assert await account.get_balance_satang() == 50_000

@@ -7,21 +7,23 @@ from dev.context import run_all_jobs
 from tamnat.bookings import creation
 from tamnat.bookings.schemas import BookingCreate
 from tamnat.transaction import begin_transaction
-from tests.helpers import get_error, parse_time, wait_for_blocked_query
-from tests.money_helpers import (
-    list_notification_titles,
-    perform_action,
-    reload_booking,
-    request_action,
-    save_payment_settings,
+from tests.booking_helpers import get_booking, request_action, run_action
+from tests.helpers import (
+    get_error,
+    parse_time,
     select_fields,
     sort_status_codes,
+    wait_for_blocked_query,
 )
+from tests.money_helpers import save_payment_settings
+from tests.notification_helpers import list_notification_titles
 
 REBOOKING_TITLE = "เงินเข้ากระเป๋าแล้ว จองอีกครั้งได้เลย"
 
 
-async def test_short_balance_holds_slot_for_fifteen_minutes(hold, other_client, request_booking):
+async def test_insufficient_balance_holds_slot_for_fifteen_minutes(
+    hold, other_client, request_booking
+):
     assert hold["status"] == "pending_deposit"
     assert hold["holdExpiresAt"] == "2027-01-15T02:15:00Z"
     assert get_error(await request_booking(other_client)) == (409, "slot_taken")
@@ -57,7 +59,7 @@ async def test_approval_after_ten_minutes_confirms_hold_and_debits_once(account,
 
     await asyncio.gather(account.approve_topup(topup), account.approve_topup(topup))
 
-    booking = await reload_booking(account.client, hold)
+    booking = await get_booking(account.client, hold)
     assert select_fields(booking, "status", "holdExpiresAt") == ("confirmed", None)
     assert await account.list_ledger_rows() == [("topup", 30_000), ("deposit", -10_000)]
     assert await account.get_balance_satang() == 20_000
@@ -90,7 +92,7 @@ async def test_approval_below_deposit_leaves_hold(account, owner_client, store, 
 
     await account.credit_wallet(100)
 
-    assert (await reload_booking(account.client, hold))["status"] == "pending_deposit"
+    assert (await get_booking(account.client, hold))["status"] == "pending_deposit"
     assert await account.get_balance_satang() == 10_000
 
 
@@ -105,7 +107,7 @@ async def test_job_releases_hold_at_expiry(
 
     await run_all_jobs(context)
 
-    booking = await reload_booking(customer_client, hold)
+    booking = await get_booking(customer_client, hold)
     assert select_fields(booking, "status", "cancellationCause") == expected_state
 
 
@@ -133,7 +135,7 @@ async def test_approval_between_expiry_and_release_job_offers_booking(clock, acc
 
     await account.credit_wallet(300)
 
-    assert (await reload_booking(account.client, hold))["cancellationCause"] == "hold_expired"
+    assert (await get_booking(account.client, hold))["cancellationCause"] == "hold_expired"
     assert await account.get_balance_satang() == 30_000
     assert (await list_notification_titles(account.client))[0] == REBOOKING_TITLE
 
@@ -141,9 +143,9 @@ async def test_approval_between_expiry_and_release_job_offers_booking(clock, acc
 async def test_deposit_payment_sent_twice_confirms_hold_once(account, hold):
     await account.request_balance_adjustment(30_000)
     request_id = uuid4()
-    await perform_action(account.client, hold, "pay-deposit", requestId=request_id)
+    await run_action(account.client, hold, "pay-deposit", requestId=request_id)
 
-    booking = await perform_action(account.client, hold, "pay-deposit", requestId=request_id)
+    booking = await run_action(account.client, hold, "pay-deposit", requestId=request_id)
 
     assert booking["status"] == "confirmed"
     assert await account.get_balance_satang() == 20_000
@@ -153,7 +155,7 @@ async def test_deposit_payment_above_balance_leaves_hold(customer_client, hold):
     response = await request_action(customer_client, hold, "pay-deposit")
 
     assert get_error(response) == (409, "insufficient_balance")
-    assert await reload_booking(customer_client, hold) == hold
+    assert await get_booking(customer_client, hold) == hold
 
 
 async def test_deposit_payment_after_expiry_is_refused(account, clock, hold):
@@ -166,6 +168,6 @@ async def test_deposit_payment_after_expiry_is_refused(account, clock, hold):
 
 
 async def test_cancelled_hold_refunds_nothing(account, hold):
-    await perform_action(account.client, hold, "cancel")
+    await run_action(account.client, hold, "cancel")
 
     assert await account.list_ledger_rows() == []

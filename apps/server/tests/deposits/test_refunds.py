@@ -3,18 +3,10 @@ import asyncio
 import pytest
 
 from dev.context import run_all_jobs
-from tests.helpers import get_error, parse_time
-from tests.money_helpers import (
-    complete_booking,
-    list_notification_titles,
-    perform_action,
-    quote_checkout,
-    reload_booking,
-    request_action,
-    save_payment_settings,
-    select_fields,
-    sort_status_codes,
-)
+from tests.booking_helpers import get_booking, request_action, run_action
+from tests.helpers import get_error, parse_time, select_fields, sort_status_codes
+from tests.money_helpers import complete_booking, quote_checkout, save_payment_settings
+from tests.notification_helpers import list_notification_titles
 
 
 async def cancel_by_store(owner_client, booking):
@@ -23,7 +15,7 @@ async def cancel_by_store(owner_client, booking):
 
 @pytest.fixture
 async def moved_booking(owner_client, deposit_booking):
-    return await perform_action(owner_client, deposit_booking, "move", start=parse_time("15:00"))
+    return await run_action(owner_client, deposit_booking, "move", start=parse_time("15:00"))
 
 
 @pytest.mark.parametrize(
@@ -40,16 +32,14 @@ async def test_cancellation_refunds_deposit_until_two_hours_before_start(
 ):
     clock.set_time(parse_time(time_of_day))
 
-    booking = await perform_action(account.client, deposit_booking, "cancel")
+    booking = await run_action(account.client, deposit_booking, "cancel")
 
     assert booking["forfeitedSatang"] == forfeited_satang
     assert await account.get_balance_satang() == balance_satang
 
 
 async def test_cancellation_sent_three_times_refunds_once(account, deposit_booking):
-    await asyncio.gather(
-        *(perform_action(account.client, deposit_booking, "cancel") for _ in range(3))
-    )
+    await asyncio.gather(*(run_action(account.client, deposit_booking, "cancel") for _ in range(3)))
 
     assert (await account.list_ledger_rows())[1:] == [("deposit", -10_000), ("refund", 10_000)]
     assert await account.get_balance_satang() == 100_000
@@ -74,7 +64,7 @@ async def test_cancellation_with_outdated_forfeit_is_refused(account, clock, dep
         account.client, deposit_booking, "cancel", expectedForfeitSatang=0
     )
 
-    booking = await reload_booking(account.client, deposit_booking)
+    booking = await get_booking(account.client, deposit_booking)
     assert get_error(response) == (409, "amount_changed")
     assert select_fields(booking, "status", "cancellationForfeitSatang") == ("confirmed", 10_000)
 
@@ -82,7 +72,7 @@ async def test_cancellation_with_outdated_forfeit_is_refused(account, clock, dep
 async def test_refund_is_deposit_at_time_of_booking(account, owner_client, store, deposit_booking):
     await save_payment_settings(owner_client, store, depositBaht=300)
 
-    await perform_action(account.client, deposit_booking, "cancel")
+    await run_action(account.client, deposit_booking, "cancel")
 
     assert await account.get_balance_satang() == 100_000
 
@@ -90,7 +80,7 @@ async def test_refund_is_deposit_at_time_of_booking(account, owner_client, store
 async def test_late_cancellation_refunds_prepayment(account, clock, prepaid_booking):
     clock.set_time(parse_time("13:00"))
 
-    booking = await perform_action(account.client, prepaid_booking, "cancel")
+    booking = await run_action(account.client, prepaid_booking, "cancel")
 
     assert select_fields(booking, "refundedSatang", "forfeitedSatang") == (40_000, 10_000)
     assert await account.get_balance_satang() == 90_000
@@ -105,13 +95,18 @@ async def test_late_store_cancellation_refunds_everything(
 
     [refund, *_] = await account.list_items("wallet-entries")
     assert select_fields(refund, "amountSatang", "operatorName") == (50_000, "ใบเตย")
+
+
+async def test_store_refund_notifies_customer(account, owner_client, deposit_booking):
+    await cancel_by_store(owner_client, deposit_booking)
+
     assert "ได้รับเงินคืนเข้ากระเป๋าเงิน" in await list_notification_titles(account.client)
 
 
 async def test_booking_moved_by_store_stays_refundable(account, clock, moved_booking):
     clock.set_time(parse_time("14:59"))
 
-    await perform_action(account.client, moved_booking, "cancel")
+    await run_action(account.client, moved_booking, "cancel")
 
     assert await account.get_balance_satang() == 100_000
 
@@ -128,7 +123,7 @@ async def test_no_show_job_refunds_only_prepayment(context, clock, account, prep
 
     await run_all_jobs(context)
 
-    assert (await reload_booking(account.client, prepaid_booking))["status"] == "no_show"
+    assert (await get_booking(account.client, prepaid_booking))["status"] == "no_show"
     assert await account.get_balance_satang() == 90_000
 
 
@@ -151,7 +146,7 @@ async def test_completing_no_show_counts_deposit_but_not_refunded_prepayment(
     receipt = await complete_booking(owner_client, prepaid_booking, walletSatang=40_000)
 
     assert select_fields(receipt, "depositSatang", "prepaidSatang") == (10_000, 0)
-    assert (await reload_booking(owner_client, prepaid_booking))["forfeitedSatang"] == 0
+    assert (await get_booking(owner_client, prepaid_booking))["forfeitedSatang"] == 0
     assert await account.get_balance_satang() == 50_000
 
 
@@ -175,4 +170,4 @@ async def test_completing_no_show_of_deleted_customer_keeps_excess_deposit_forfe
     receipt = await complete_booking(owner_client, deposit_booking, finalPriceSatang=6000)
 
     assert select_fields(receipt, "depositSatang", "overpaidSatang") == (6000, 0)
-    assert (await reload_booking(owner_client, deposit_booking))["forfeitedSatang"] == 4000
+    assert (await get_booking(owner_client, deposit_booking))["forfeitedSatang"] == 4000

@@ -2,15 +2,9 @@ import asyncio
 
 import pytest
 
-from tests.helpers import get_error
-from tests.money_helpers import (
-    list_notification_titles,
-    request_loyalty_settings,
-    save_loyalty_settings,
-    select_columns,
-    select_fields,
-    serve_booking,
-)
+from tests.helpers import get_error, select_columns, select_fields
+from tests.money_helpers import request_loyalty_settings, save_loyalty_settings, serve_booking
+from tests.notification_helpers import list_notification_titles
 
 
 @pytest.fixture
@@ -76,10 +70,10 @@ async def test_spend_without_points_emits_loyalty_update(
 
     await spend_baht(9)
 
-    assert await socket.list_received("loyalty:update") == [{"storeId": store["id"]}]
+    assert await socket.list_received_payloads("loyalty:update") == [{"storeId": store["id"]}]
 
 
-async def test_crossing_gold_threshold_raises_level_and_notifies(account, spend_baht):
+async def test_accumulated_spend_raises_level_to_gold(account, spend_baht):
     await spend_baht(1800)
 
     await spend_baht(300)
@@ -90,6 +84,11 @@ async def test_crossing_gold_threshold_raises_level_and_notifies(account, spend_
         "lifetimeSpendSatang": 210_000,
         "nextLevel": {"level": "platinum", "thresholdSatang": 500_000},
     }
+
+
+async def test_level_increase_notifies_customer(account, spend_baht):
+    await spend_baht(2000)
+
     assert "ยินดีด้วย คุณเป็นสมาชิกโกลด์แล้ว" in await list_notification_titles(account.client)
 
 

@@ -4,14 +4,8 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import create_store
-from tests.helpers import get_error
-from tests.money_helpers import (
-    REWARD_BODY,
-    create_reward,
-    parse_success,
-    select_fields,
-    sort_status_codes,
-)
+from tests.helpers import get_error, parse_success, select_fields, sort_status_codes
+from tests.money_helpers import REWARD_BODY, create_reward
 
 
 @pytest.fixture
@@ -91,12 +85,16 @@ async def test_null_stock_is_unlimited(account):
     assert await list_offered_stock(account) == [None]
 
 
-async def test_inactive_reward_is_hidden_and_refused(account, owner_client, store, reward):
-    await account.grant_points(100)
-
+async def test_inactive_reward_is_not_offered(account, owner_client, store, reward):
     await update_reward(owner_client, store, reward, active=False)
 
     assert await list_offered_stock(account) == []
+
+
+async def test_inactive_reward_cannot_be_redeemed(account, owner_client, store, reward):
+    await account.grant_points(100)
+    await update_reward(owner_client, store, reward, active=False)
+
     assert get_error(await account.request_redemption(reward)) == (409, "reward_unavailable")
 
 

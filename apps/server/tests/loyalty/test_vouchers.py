@@ -4,10 +4,10 @@ from datetime import timedelta
 import pytest
 
 from dev.context import run_all_jobs
+from tests.booking_helpers import run_action
 from tests.customer_account import create_account
 from tests.factories import create_store
-from tests.helpers import get_error, parse_time
-from tests.money_helpers import perform_action, select_fields, sort_status_codes
+from tests.helpers import get_error, parse_time, select_fields, sort_status_codes
 
 
 @pytest.fixture
@@ -54,7 +54,7 @@ async def test_voucher_serves_one_of_two_simultaneous_bookings(
 async def test_reschedule_keeps_voucher(account, voucher_booking):
     start = parse_time("14:30")
 
-    booking = await perform_action(account.client, voucher_booking, "reschedule", start=start)
+    booking = await run_action(account.client, voucher_booking, "reschedule", start=start)
 
     assert booking["discountSatang"] == 5000
     assert await account.list_items("vouchers") == []
@@ -63,7 +63,7 @@ async def test_reschedule_keeps_voucher(account, voucher_booking):
 async def test_cancellation_frees_voucher_for_another_booking(
     customer_client, voucher, voucher_booking, create_booking
 ):
-    await perform_action(customer_client, voucher_booking, "cancel")
+    await run_action(customer_client, voucher_booking, "cancel")
 
     booking = await create_booking(customer_client, voucherCode=voucher["code"])
 
@@ -95,7 +95,7 @@ async def test_cancelling_no_show_does_not_restore_reused_voucher(
     await mark_no_show(voucher_booking)
     await create_booking(account.client, date="2027-01-16", voucherCode=voucher["code"])
 
-    await perform_action(owner_client, voucher_booking, "cancel-by-store", reason="ลงผิด")
+    await run_action(owner_client, voucher_booking, "cancel-by-store", reason="ลงผิด")
 
     assert await account.list_items("vouchers") == []
 

@@ -14,7 +14,7 @@ def build_exif(orientation):
     return exif.tobytes()
 
 
-async def upload_and_open(client, content, url_field="url", **options):
+async def upload_and_download_image(client, content, url_field="url", **options):
     media = (await client.upload_file(content, **options)).json()
     return Image.open(BytesIO((await client.get(media[url_field])).content))
 
@@ -23,13 +23,15 @@ async def upload_and_open(client, content, url_field="url", **options):
 async def test_rotated_photo_is_stored_upright(customer_client, image_format):
     content = encode_image(image_format, size=(120, 80), exif=build_exif(orientation=6))
 
-    image = await upload_and_open(customer_client, content)
+    image = await upload_and_download_image(customer_client, content)
 
     assert image.size == (80, 120)
 
 
 async def test_exif_is_removed(customer_client):
-    image = await upload_and_open(customer_client, encode_image(exif=build_exif(orientation=1)))
+    image = await upload_and_download_image(
+        customer_client, encode_image(exif=build_exif(orientation=1))
+    )
 
     assert dict(image.getexif()) == {}
 
@@ -37,13 +39,17 @@ async def test_exif_is_removed(customer_client):
 async def test_heic_named_jpg_is_converted(customer_client):
     content = encode_image("HEIF")
 
-    image = await upload_and_open(customer_client, content, purpose="slip", file_name="slip.jpg")
+    image = await upload_and_download_image(
+        customer_client, content, purpose="slip", file_name="slip.jpg"
+    )
 
     assert image.format == "JPEG"
 
 
 async def test_thumbnail_is_scaled_down(customer_client):
-    image = await upload_and_open(customer_client, encode_image(size=(1440, 960)), "thumbnailUrl")
+    image = await upload_and_download_image(
+        customer_client, encode_image(size=(1440, 960)), "thumbnailUrl"
+    )
 
     assert image.size == (720, 480)
 

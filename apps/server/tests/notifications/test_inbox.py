@@ -1,6 +1,7 @@
 import pytest
 
-from tests.booking_helpers import list_push_titles, run_action
+from tests.booking_helpers import run_action
+from tests.notification_helpers import list_push_titles
 
 INBOX_URL = "/me/notifications"
 ALL_OFF = {"reminders": False, "queue": False, "promos": False}
@@ -14,7 +15,7 @@ async def notifications(owner_client, customer_client, booking):
     return (await customer_client.get_json(INBOX_URL))["items"]
 
 
-async def count_unread(client):
+async def count_unread_notifications(client):
     return (await client.get_json(f"{INBOX_URL}/unread-count"))["count"]
 
 
@@ -35,19 +36,22 @@ async def test_notification_identifies_booking(booking, notifications):
 async def test_marking_one_leaves_other_unread(customer_client, notifications):
     await customer_client.post_json(f"{INBOX_URL}/read", notificationId=notifications[0]["id"])
 
-    assert await count_unread(customer_client) == 1
+    assert await count_unread_notifications(customer_client) == 1
 
 
 async def test_marking_all_affects_only_own_inbox(owner_client, customer_client, notifications):
     await customer_client.post_json(f"{INBOX_URL}/read")
 
-    assert (await count_unread(customer_client), await count_unread(owner_client)) == (0, 1)
+    assert (
+        await count_unread_notifications(customer_client),
+        await count_unread_notifications(owner_client),
+    ) == (0, 1)
 
 
 async def test_another_user_cannot_mark_notification(customer_client, other_client, notifications):
     await other_client.post_json(f"{INBOX_URL}/read", notificationId=notifications[0]["id"])
 
-    assert await count_unread(customer_client) == 2
+    assert await count_unread_notifications(customer_client) == 2
 
 
 async def test_inbox_omits_notifications_of_other_users(other_client, notifications):
@@ -88,7 +92,7 @@ async def test_queue_preference_stops_queue_notifications(owner_client, customer
 
     await run_action(owner_client, booking, "check-in")
 
-    assert await count_unread(customer_client) == 0
+    assert await count_unread_notifications(customer_client) == 0
 
 
 async def test_store_cancellation_ignores_preferences(

@@ -1,8 +1,8 @@
 import asyncio
 
 from tests.booking_helpers import request_action, run_action
-from tests.factories import build_hours, create_branch, create_staff, update_branch
-from tests.helpers import get_error, parse_time
+from tests.factories import build_hours, update_branch
+from tests.helpers import get_error, parse_time, sort_status_codes
 
 
 async def get_queue(client, branch):
@@ -33,7 +33,7 @@ async def test_one_of_two_simultaneous_operators_checks_in(owner_client, staff_c
         request_action(staff_client, booking, "check-in"),
     )
 
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert sort_status_codes(responses) == [200, 409]
 
 
 async def test_cancelled_number_is_not_reused(
@@ -58,11 +58,9 @@ async def test_numbers_restart_each_business_date(
 
 
 async def test_each_branch_has_own_numbers(
-    owner_client, other_client, store, service, booking, create_booking
+    owner_client, other_client, second_branch, booking, create_booking
 ):
-    other_branch = await create_branch(owner_client, store)
-    await create_staff(owner_client, other_branch, service)
-    other_booking = await create_booking(other_client, branchId=other_branch["id"])
+    other_booking = await create_booking(other_client, branchId=second_branch["id"])
     await run_action(owner_client, booking, "check-in")
 
     assert (await run_action(owner_client, other_booking, "check-in"))["queueNo"] == 1

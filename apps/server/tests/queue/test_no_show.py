@@ -1,9 +1,10 @@
 import pytest
 
 from dev.context import run_all_jobs
-from tests.booking_helpers import get_booking, list_push_titles, request_action, run_action
+from tests.booking_helpers import get_booking, request_action, run_action
 from tests.factories import build_hours, update_branch, update_service
 from tests.helpers import parse_time
+from tests.notification_helpers import list_push_titles
 
 
 @pytest.fixture

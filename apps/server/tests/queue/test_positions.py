@@ -63,7 +63,7 @@ async def test_cancellation_advances_next_entry_and_keeps_its_number(
 
     await run_action(other_client, entries[1], "cancel")
 
-    [event] = await socket.list_received("queue:update")
+    [event] = await socket.list_received_payloads("queue:update")
     assert (event["bookingId"], event["position"]) == (entries[2]["id"], 1)
     assert (await get_booking(customer_client, entries[2]))["queueNo"] == 3
 
@@ -91,4 +91,4 @@ async def test_call_reaches_customer_and_operators(
 
     event = await customer_socket.wait_for_event("queue:update")
     assert (event["bookingId"], event["status"]) == (entries[2]["id"], "called")
-    assert await staff_socket.list_received("queue:update") == [event]
+    assert await staff_socket.list_received_payloads("queue:update") == [event]

@@ -7,7 +7,7 @@ import pytest
 from redis.asyncio import Redis
 
 from tests.factories import create_staff
-from tests.helpers import wait_until
+from tests.helpers import sort_status_codes, wait_until
 from tests.reliability.clients import build_client
 from tests.reliability.database_faults import block_writes, wait_for_blocked_write, wait_for_rows
 from tests.reliability.dataset import build_booking_body, enable_deposits
@@ -97,7 +97,7 @@ async def test_sign_out_closes_socket_on_other_process(customer_client, remote_s
 async def test_one_slot_is_booked_once(customer_clients, send_booking):
     responses = await asyncio.gather(*map(send_booking, customer_clients))
 
-    assert sorted(response.status_code for response in responses) == [201] + [409] * 9
+    assert sort_status_codes(responses) == [201] + [409] * 9
 
 
 async def test_each_expired_hold_is_released_once(

@@ -52,7 +52,7 @@ def list_ids(responses):
 
 
 @pytest.fixture(scope="module")
-async def crash(server, factory, database, server_database_url):
+async def crash_result(server, factory, database, server_database_url):
     owner_client = await factory.create_client()
     store = await create_store(owner_client)
     bookings, approvals = await prepare_requests(factory, owner_client, store)
@@ -72,27 +72,33 @@ async def crash(server, factory, database, server_database_url):
     return CrashResult(store["id"], acknowledged_responses, interrupted_results, retry_responses)
 
 
-def test_uncommitted_request_is_not_acknowledged(crash):
-    failures = [isinstance(result, httpx.TransportError) for result in crash.interrupted_results]
+def test_uncommitted_request_is_not_acknowledged(crash_result):
+    failures = [
+        isinstance(result, httpx.TransportError) for result in crash_result.interrupted_results
+    ]
 
     assert failures == [True] * 4
 
 
-def test_every_retry_succeeds(crash):
-    assert [response.is_success for response in crash.retry_responses] == [True] * 16
+def test_every_retry_succeeds(crash_result):
+    assert [response.is_success for response in crash_result.retry_responses] == [True] * 16
 
 
-def test_retry_returns_acknowledged_row(crash):
-    assert list_ids(crash.retry_responses[:12]) == list_ids(crash.acknowledged_responses)
+def test_retry_returns_acknowledged_row(crash_result):
+    assert list_ids(crash_result.retry_responses[:12]) == list_ids(
+        crash_result.acknowledged_responses
+    )
 
 
-def test_each_booking_is_stored_once(crash, database):
-    rows = database.execute("SELECT status FROM bookings WHERE store_id = %s", [crash.store_id])
+def test_each_booking_is_stored_once(crash_result, database):
+    rows = database.execute(
+        "SELECT status FROM bookings WHERE store_id = %s", [crash_result.store_id]
+    )
 
     assert rows.fetchall() == [("confirmed",)] * 8
 
 
-def test_each_ledger_has_three_entries_that_sum_to_balance(crash, database):
+def test_each_ledger_has_three_entries_that_sum_to_balance(crash_result, database):
     query = """
         SELECT count(*), sum(amount_satang), balance_satang
         FROM wallets JOIN wallet_entries USING (store_id, customer_id)
@@ -100,4 +106,6 @@ def test_each_ledger_has_three_entries_that_sum_to_balance(crash, database):
         GROUP BY customer_id, balance_satang
     """
 
-    assert database.execute(query, [crash.store_id]).fetchall() == [(3, 125_000, 125_000)] * 8
+    assert (
+        database.execute(query, [crash_result.store_id]).fetchall() == [(3, 125_000, 125_000)] * 8
+    )

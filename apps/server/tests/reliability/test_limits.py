@@ -8,12 +8,11 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from tamnat.media.limits import MEGABYTE
 from tests.factories import create_staff
 from tests.helpers import get_error
 from tests.reliability.clients import REQUEST_TIMEOUT_SECONDS, generate_email, request_code
 from tests.reliability.dataset import build_booking_body, build_message_payload
-
-MEGABYTE = 1024 * 1024
 
 
 def count_errors(responses):
@@ -66,14 +65,14 @@ async def test_oversize_body_without_content_length_is_refused(anonymous_client)
     assert get_error(response) == (413, "body_too_large")
 
 
-async def test_page_size_limit(anonymous_client):
+async def test_page_size_above_one_hundred_is_refused(anonymous_client):
     response = await anonymous_client.get("/discovery/branches", params={"limit": 101})
 
     message = "query.limit: Input should be less than or equal to 100"
     assert count_errors([response]) == {(422, message): 1}
 
 
-async def test_decoded_image_limit(customer_client):
+async def test_image_above_fifty_megapixels_is_refused(customer_client):
     buffer = BytesIO()
     Image.new("1", (10_000, 5_001)).save(buffer, "PNG")
 
@@ -82,7 +81,7 @@ async def test_decoded_image_limit(customer_client):
     assert count_errors([response]) == {(413, "the limit is 50 megapixels, got 10000x5001"): 1}
 
 
-async def test_chat_text_limit(customer_client, store, open_socket):
+async def test_chat_text_above_maximum_length_is_refused(customer_client, store, open_socket):
     socket = await open_socket(customer_client)
     payload = build_message_payload(customer_client, store, "ก" * 2001)
 
@@ -91,7 +90,7 @@ async def test_chat_text_limit(customer_client, store, open_socket):
     assert reply["error"]["message"] == "text: String should have at most 2000 characters"
 
 
-async def test_code_limit_per_minute(anonymous_client):
+async def test_email_receives_one_code_a_minute(anonymous_client):
     email = generate_email()
 
     responses = await asyncio.gather(*(request_code(anonymous_client, email) for _ in range(4)))
@@ -106,7 +105,7 @@ async def request_code_in_past(client, database, email):
     return response
 
 
-async def test_code_limit_per_hour(anonymous_client, database):
+async def test_email_receives_five_codes_an_hour(anonymous_client, database):
     email = generate_email()
 
     responses = [await request_code_in_past(anonymous_client, database, email) for _ in range(6)]
@@ -114,7 +113,7 @@ async def test_code_limit_per_hour(anonymous_client, database):
     assert count_errors(responses) == {(429, "the limit is 5 codes an hour per email"): 1}
 
 
-async def test_code_limit_per_forwarded_ip_address(anonymous_client):
+async def test_forwarded_ip_address_is_limited_to_sixty_codes_an_hour(anonymous_client):
     requests = (request_code(anonymous_client, generate_email()) for _ in range(63))
 
     responses = await asyncio.gather(*requests)
@@ -122,7 +121,7 @@ async def test_code_limit_per_forwarded_ip_address(anonymous_client):
     assert count_errors(responses) == {(429, "the limit is 60 codes an hour per IP address"): 3}
 
 
-async def test_upload_limit(customer_client):
+async def test_uploads_above_hourly_limit_are_refused(customer_client):
     requests = (customer_client.upload_file(b"text", "chat") for _ in range(123))
 
     responses = await asyncio.gather(*requests)
@@ -130,7 +129,7 @@ async def test_upload_limit(customer_client):
     assert count_errors(responses) == {(429, "the limit is 120 uploads an hour per user"): 3}
 
 
-async def test_chat_message_limit(customer_client, store, open_socket):
+async def test_messages_above_sixty_a_minute_are_refused(customer_client, store, open_socket):
     socket = await open_socket(customer_client)
     payloads = [build_message_payload(customer_client, store, "สวัสดี") for _ in range(63)]
 
@@ -140,7 +139,9 @@ async def test_chat_message_limit(customer_client, store, open_socket):
     assert messages == ["the limit is 60 messages a minute per user"] * 3
 
 
-async def test_active_booking_limit(owner_client, customer_client, branch, service):
+async def test_active_bookings_above_ten_are_refused(
+    owner_client, customer_client, branch, service
+):
     await asyncio.gather(*(create_staff(owner_client, branch, service) for _ in range(11)))
     bodies = [build_booking_body(branch, service) for _ in range(13)]
 

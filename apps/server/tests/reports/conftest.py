@@ -17,9 +17,10 @@ Date          Event                                       Sale  Wallets
 import pytest
 
 from dev.context import run_all_jobs
+from tests.booking_helpers import run_action
 from tests.factories import build_hours, create_branch, create_service, create_staff
 from tests.helpers import parse_time
-from tests.money_helpers import perform_action, save_payment_settings, serve_booking
+from tests.money_helpers import save_payment_settings, serve_booking
 
 
 @pytest.fixture
@@ -29,15 +30,22 @@ async def night_branch(owner_client, store):
 
 
 @pytest.fixture
-async def massage(owner_client, store, night_branch):
+async def massage_service(owner_client, store, night_branch):
     service = await create_service(owner_client, store, name="นวดศีรษะ", priceBaht=800)
     await create_staff(owner_client, night_branch, service, name="ช่างบี")
     return service
 
 
 @pytest.fixture
-async def january(
-    context, clock, owner_client, account, other_account, night_branch, massage, create_booking
+async def january_period(
+    context,
+    clock,
+    owner_client,
+    account,
+    other_account,
+    night_branch,
+    massage_service,
+    create_booking,
 ):
     """Records the events above, and returns the month's report parameters."""
 
@@ -62,11 +70,11 @@ async def january(
     payment = {"finalPriceSatang": 65_050, "counterSatang": 55_050, "counterMethod": "card"}
     await serve_booking(owner_client, await book_on_date("2027-01-10"), **payment)
 
-    booking = await perform_action(account.client, await book_on_date("2027-01-12"), "prepay")
+    booking = await run_action(account.client, await book_on_date("2027-01-12"), "prepay")
     clock.set_time(parse_time("14:30", "2027-01-12"))
-    await perform_action(owner_client, booking, "mark-no-show")
+    await run_action(owner_client, booking, "mark-no-show")
 
-    await perform_action(account.client, await book_on_date("2027-01-20"), "cancel")
+    await run_action(account.client, await book_on_date("2027-01-20"), "cancel")
     await create_booking(other_account.client, "16:00", "2027-01-20")
     clock.set_time(parse_time("09:00", "2027-01-25"))
     await run_all_jobs(context)
@@ -74,7 +82,7 @@ async def january(
     await other_account.request_payout(30_000, 25_000)
 
     clock.set_time(parse_time("23:59", "2027-01-31"))
-    choice = {"branchId": night_branch["id"], "serviceId": massage["id"]}
+    choice = {"branchId": night_branch["id"], "serviceId": massage_service["id"]}
     booking = await create_booking(account.client, "00:30", "2027-02-01", **choice)
     clock.set_time(parse_time("01:30", "2027-02-01"))
     await serve_booking(owner_client, booking, counterSatang=70_000, counterMethod="transfer")

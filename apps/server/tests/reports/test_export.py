@@ -3,8 +3,7 @@ from io import BytesIO
 import pytest
 from openpyxl import load_workbook
 
-from tests.helpers import TEST_DATE
-from tests.money_helpers import select_columns, select_fields
+from tests.helpers import TEST_DATE, select_columns, select_fields
 
 BOOKING_SHEET = "การจอง"
 WALLET_SHEET = "กระเป๋าเงิน"
@@ -27,8 +26,8 @@ def read_rows(sheet):
     return [dict(zip(headers, row, strict=True)) for row in rows]
 
 
-async def test_booking_sheet_lists_amounts_in_baht(download_workbook, january):
-    rows = read_rows((await download_workbook(**january))[BOOKING_SHEET])
+async def test_booking_sheet_lists_amounts_in_baht(download_workbook, january_period):
+    rows = read_rows((await download_workbook(**january_period))[BOOKING_SHEET])
 
     assert select_columns(rows, "สถานะ", "ส่วนลด", "ยอดขาย", "มัดจำที่ไม่คืน", "วิธีจ่ายที่ร้าน") == [
         ("เสร็จสิ้น", 50, 450, 0, None),
@@ -41,16 +40,16 @@ async def test_booking_sheet_lists_amounts_in_baht(download_workbook, january):
 
 
 async def test_booking_after_midnight_has_business_date_and_bangkok_time(
-    download_workbook, january
+    download_workbook, january_period
 ):
-    row = read_rows((await download_workbook(**january))[BOOKING_SHEET])[-1]
+    row = read_rows((await download_workbook(**january_period))[BOOKING_SHEET])[-1]
 
     assert row["วันทำการ"].isoformat() == "2027-01-31T00:00:00"
     assert row["เวลานัด"].isoformat() == "2027-02-01T00:30:00"
 
 
-async def test_wallet_sheet_sums_to_net_movement_of_statement(download_workbook, january):
-    rows = read_rows((await download_workbook(**january))[WALLET_SHEET])
+async def test_wallet_sheet_sums_to_net_movement_of_statement(download_workbook, january_period):
+    rows = read_rows((await download_workbook(**january_period))[WALLET_SHEET])
 
     assert sum(row["ยอดที่เปลี่ยนในกระเป๋าเงิน"] for row in rows) == 1450
     assert select_columns(rows[:3], "สถานะ", "ยอดที่เปลี่ยนในกระเป๋าเงิน", "โบนัส", "ยอดโอน") == [

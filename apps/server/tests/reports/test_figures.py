@@ -1,8 +1,7 @@
 import pytest
 
 from tests.factories import create_store
-from tests.helpers import get_error, parse_time
-from tests.money_helpers import select_columns, select_fields
+from tests.helpers import get_error, parse_time, select_columns, select_fields
 
 GROUP_FIELDS = ("name", "completedCount", "salesSatang")
 
@@ -11,8 +10,8 @@ async def get_report(client, store, name, **params):
     return await client.get_json(f"/stores/{store['id']}/reports/{name}", **params)
 
 
-async def test_overview_totals_month_and_previous_period(owner_client, store, january):
-    overview = await get_report(owner_client, store, "overview", **january)
+async def test_overview_totals_period(owner_client, store, january_period):
+    overview = await get_report(owner_client, store, "overview", **january_period)
 
     assert overview["totals"] == {
         "salesSatang": 190_050,
@@ -23,11 +22,16 @@ async def test_overview_totals_month_and_previous_period(owner_client, store, ja
         "forfeitedSatang": 10_000,
         "discountSatang": 5000,
     }
+
+
+async def test_overview_totals_previous_period(owner_client, store, january_period):
+    overview = await get_report(owner_client, store, "overview", **january_period)
+
     assert select_fields(overview["previousTotals"], "salesSatang", "bookingCount") == (50_000, 1)
 
 
-async def test_daily_sales_follow_business_date(owner_client, store, january):
-    days = (await get_report(owner_client, store, "overview", **january))["days"]
+async def test_daily_sales_follow_business_date(owner_client, store, january_period):
+    days = (await get_report(owner_client, store, "overview", **january_period))["days"]
 
     assert len(days) == 31
     assert select_columns([days[0], days[4], days[9], days[30]], "date", "salesSatang") == [
@@ -38,25 +42,35 @@ async def test_daily_sales_follow_business_date(owner_client, store, january):
     ]
 
 
-async def test_branch_filter_limits_totals(owner_client, store, night_branch, january):
-    params = january | {"branchId": night_branch["id"]}
+async def test_branch_filter_limits_totals(owner_client, store, night_branch, january_period):
+    params = january_period | {"branchId": night_branch["id"]}
 
     overview = await get_report(owner_client, store, "overview", **params)
 
     assert select_fields(overview["totals"], "salesSatang", "bookingCount") == (80_000, 1)
 
 
-async def test_sales_are_grouped_by_service_staff_and_method(owner_client, store, january):
-    sales = await get_report(owner_client, store, "sales", **january)
+async def test_sales_are_grouped_by_service(owner_client, store, january_period):
+    sales = await get_report(owner_client, store, "sales", **january_period)
 
     assert select_columns(sales["byService"], *GROUP_FIELDS) == [
         ("ตัดผม", 2, 110_050),
         ("นวดศีรษะ", 1, 80_000),
     ]
+
+
+async def test_sales_are_grouped_by_staff(owner_client, store, january_period):
+    sales = await get_report(owner_client, store, "sales", **january_period)
+
     assert select_columns(sales["byStaff"], *GROUP_FIELDS) == [
         ("ช่างฝน", 2, 110_050),
         ("ช่างบี", 1, 80_000),
     ]
+
+
+async def test_sales_are_grouped_by_payment_method(owner_client, store, january_period):
+    sales = await get_report(owner_client, store, "sales", **january_period)
+
     assert sales["byMethod"] == {
         "walletSatang": 65_000,
         "cashSatang": 0,
@@ -65,8 +79,8 @@ async def test_sales_are_grouped_by_service_staff_and_method(owner_client, store
     }
 
 
-async def test_wallet_statement_reconciles_opening_and_closing(owner_client, store, january):
-    assert await get_report(owner_client, store, "wallet-statement", **january) == {
+async def test_wallet_statement_reconciles_opening_and_closing(owner_client, store, january_period):
+    assert await get_report(owner_client, store, "wallet-statement", **january_period) == {
         "openingSatang": 100_000,
         "topupSatang": 200_000,
         "bonusSatang": 20_000,
@@ -97,10 +111,12 @@ async def test_statement_dates_topup_by_approval_in_bangkok(
     assert select_fields(statement, "openingSatang", "topupSatang") == expected_amounts
 
 
-async def test_branch_of_another_store_reports_nothing(other_client, branch, january):
+async def test_branch_of_another_store_reports_nothing(other_client, branch, january_period):
     other_store = await create_store(other_client)
 
-    sales = await get_report(other_client, other_store, "sales", branchId=branch["id"], **january)
+    sales = await get_report(
+        other_client, other_store, "sales", branchId=branch["id"], **january_period
+    )
 
     assert (sales["byService"], sales["byMethod"]["walletSatang"]) == ([], 0)
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.helpers import get_error
+from tests.helpers import get_error, sort_status_codes
 
 
 async def get_rating(client, store):
@@ -67,7 +67,7 @@ async def test_simultaneous_reviews_of_one_booking_count_once(customer_client, s
         customer_client.post(review_url, json={"stars": 5}),
     )
 
-    assert sorted(response.status_code for response in responses) == [201, 409]
+    assert sort_status_codes(responses) == [201, 409]
     assert (await get_rating(customer_client, store))["count"] == 1
 
 

@@ -1,14 +1,9 @@
 import pytest
 
-from tests.booking_helpers import (
-    list_push_titles,
-    list_pushes,
-    request_action,
-    request_operator_booking,
-    run_action,
-)
+from tests.booking_helpers import request_action, request_operator_booking, run_action
 from tests.factories import build_hours, create_staff, update_branch, update_staff
 from tests.helpers import TEST_DATE, format_time, get_error, parse_time
+from tests.notification_helpers import list_push_titles, list_pushes
 
 
 @pytest.fixture

@@ -4,9 +4,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.booking_helpers import create_time_off, list_push_titles, request_operator_booking
+from tests.booking_helpers import create_time_off, request_operator_booking
 from tests.factories import build_hours, update_branch
 from tests.helpers import TEST_DATE, format_time, get_error, parse_time
+from tests.notification_helpers import list_push_titles
 
 
 @pytest.fixture

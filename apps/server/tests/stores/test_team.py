@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from tests.booking_helpers import revoke_staff_role
-from tests.helpers import get_error
+from tests.helpers import get_error, sort_status_codes
 
 
 @pytest.fixture
@@ -41,13 +41,15 @@ async def test_code_is_accepted_in_lower_case_with_separators(other_client, invi
     assert (await accept_invitation(other_client, f" {code[:4]}-{code[4:]} ")).status_code == 201
 
 
-async def test_code_admits_one_of_two_simultaneous_users(customer_client, other_client, invitation):
+async def test_code_is_accepted_for_one_of_two_simultaneous_users(
+    customer_client, other_client, invitation
+):
     responses = await asyncio.gather(
         accept_invitation(customer_client, invitation["code"]),
         accept_invitation(other_client, invitation["code"]),
     )
 
-    assert sorted(response.status_code for response in responses) == [201, 422]
+    assert sort_status_codes(responses) == [201, 422]
 
 
 async def test_simultaneous_codes_grant_one_role(owner_client, other_client, invitations_url):
@@ -57,7 +59,7 @@ async def test_simultaneous_codes_grant_one_role(owner_client, other_client, inv
         *(accept_invitation(other_client, invitation["code"]) for invitation in invitations)
     )
 
-    assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
+    assert sort_status_codes(responses) == [201, 409, 409, 409]
 
 
 async def test_code_expires_after_seven_days(other_client, invitation, clock):

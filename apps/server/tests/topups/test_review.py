@@ -1,12 +1,7 @@
 import asyncio
 
-from tests.helpers import get_error
-from tests.money_helpers import (
-    list_notification_titles,
-    select_columns,
-    select_fields,
-    sort_status_codes,
-)
+from tests.helpers import get_error, select_columns, select_fields, sort_status_codes
+from tests.notification_helpers import list_notification_titles
 
 
 async def test_approval_credits_amount_and_bonus(account, staff_client, bonus_topup):
@@ -17,12 +12,17 @@ async def test_approval_credits_amount_and_bonus(account, staff_client, bonus_to
     assert await account.get_balance_satang() == 105_000
 
 
-async def test_approval_alerts_customer(account, store, bonus_topup, connect_socket):
+async def test_approval_emits_wallet_update(account, store, bonus_topup, connect_socket):
     socket = await connect_socket(account.client.token)
 
     await account.approve_topup(bonus_topup)
 
     assert await socket.wait_for_event("wallet:update") == {"storeId": store["id"]}
+
+
+async def test_approval_notifies_customer_of_new_balance(account, bonus_topup):
+    await account.approve_topup(bonus_topup)
+
     [notification] = (await account.client.get_json("/me/notifications"))["items"]
     assert notification["body"] == "ใบเตย แฮร์สตูดิโอ · +฿1,050 คงเหลือ ฿1,050"
 
@@ -62,6 +62,11 @@ async def test_rejection_shows_reason_and_leaves_balance(account, bonus_topup):
     [entry] = await account.list_items("wallet-entries")
     assert select_fields(entry, "status", "rejectReason") == ("rejected", "ไม่พบยอดโอน")
     assert await account.get_balance_satang() == 0
+
+
+async def test_rejection_notifies_customer(account, bonus_topup):
+    await account.reject_topup(bonus_topup)
+
     assert await list_notification_titles(account.client) == ["ร้านไม่อนุมัติสลิปเติมเงิน"]
 
 

@@ -8,8 +8,8 @@ from PIL import Image
 from tamnat.topups.slip_reference import parse_slip_reference
 from tests.customer_account import CustomerAccount
 from tests.factories import create_store
-from tests.helpers import encode_image, get_error
-from tests.money_helpers import parse_success, save_payment_settings, sort_status_codes
+from tests.helpers import encode_image, get_error, parse_success, sort_status_codes
+from tests.money_helpers import save_payment_settings
 
 BANK_002_PAYLOAD = "004000060000010103002021900021231231212000115102TH91049C30"
 BANK_014_PAYLOAD = "004100060000010103014022000111222233344ABCD125102TH910417DF"

@@ -3,13 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.helpers import encode_image, get_error
-from tests.money_helpers import (
-    list_notification_titles,
-    parse_success,
-    save_payment_settings,
-    select_fields,
-)
+from tests.helpers import encode_image, get_error, parse_success, select_fields
+from tests.money_helpers import save_payment_settings
+from tests.notification_helpers import list_notification_titles
 
 TIERS = [{"minBaht": 3000, "bonusPct": 10}, {"minBaht": 1000, "bonusPct": 5}]
 
@@ -104,10 +100,15 @@ async def test_upload_with_another_purpose_is_refused(account):
     assert get_error(response) == (422, "media_unavailable")
 
 
-async def test_submission_alerts_operators(account, store, staff_client, connect_socket):
+async def test_submission_emits_topups_update(account, store, staff_client, connect_socket):
     socket = await connect_socket(staff_client.token)
 
     await account.submit_topup()
 
     assert await socket.wait_for_event("topups:update") == {"storeId": store["id"]}
+
+
+async def test_submission_notifies_operators(account, staff_client):
+    await account.submit_topup()
+
     assert await list_notification_titles(staff_client) == ["มีสลิปรอตรวจ"]

@@ -5,10 +5,17 @@ from uuid import uuid4
 
 from tamnat.bookings.jobs import release_expired_hold
 from tamnat.scheduler import run_job
-from tests import money_helpers as api
+from tests.booking_helpers import get_booking, run_action
 from tests.customer_account import create_account
 from tests.factories import create_branch, create_service, create_staff, create_store
-from tests.helpers import parse_time
+from tests.helpers import parse_success, parse_time
+from tests.money_helpers import (
+    complete_booking,
+    create_reward,
+    quote_checkout,
+    save_loyalty_settings,
+    save_payment_settings,
+)
 from tests.wallet.ledger_totals import get_ledger_totals
 
 OPENING_BALANCE_SATANG = 40_000
@@ -33,8 +40,8 @@ class LedgerScenario:
         await create_staff(self.owner, branch, service)
         self.service_choice = {"branchId": branch["id"], "serviceId": service["id"]}
         tiers = [{"minBaht": 300, "bonusPct": 7}]
-        await api.save_payment_settings(self.owner, store, depositBaht=deposit_baht, tiers=tiers)
-        self.reward = await api.create_reward(self.owner, store, kind="discount_pct", value=15)
+        await save_payment_settings(self.owner, store, depositBaht=deposit_baht, tiers=tiers)
+        self.reward = await create_reward(self.owner, store, kind="discount_pct", value=15)
         self.account = await create_account(self.context, self.client, self.owner, store)
         await self.account.grant_points(280)
         await self.account.request_balance_adjustment(OPENING_BALANCE_SATANG)
@@ -89,29 +96,29 @@ class LedgerScenario:
         )
 
     async def prepay_booking(self):
-        await api.perform_action(self.client, self.list_prepayable_bookings()[0], "prepay")
+        await run_action(self.client, self.list_prepayable_bookings()[0], "prepay")
 
     async def cancel_booking(self, index, hours_before_start):
         booking = self.bookings[index]
         start = datetime.fromisoformat(booking["start"])
         self.context.clock.set_time(start - timedelta(hours=hours_before_start))
-        await api.perform_action(self.client, booking, "cancel")
+        await run_action(self.client, booking, "cancel")
 
     async def expire_hold(self):
         [hold] = self.list_bookings("pay_deposit")
         self.context.clock.advance_time(timedelta(minutes=15))
         await run_job(self.context, release_expired_hold)
-        assert (await api.reload_booking(self.client, hold))["status"] == "cancelled"
+        assert (await get_booking(self.client, hold))["status"] == "cancelled"
 
     async def check_out_booking(self, index, price_satang, uses_wallet, gold_threshold_baht):
         """Changes the threshold first, so that the level is recomputed against a new one."""
         store = self.account.store
-        await api.save_loyalty_settings(self.owner, store, goldThresholdBaht=gold_threshold_baht)
+        await save_loyalty_settings(self.owner, store, goldThresholdBaht=gold_threshold_baht)
         booking = self.list_bookings("check_in")[index]
-        await api.perform_action(self.owner, booking, "check-in")
-        quote = await api.quote_checkout(self.owner, booking, finalPriceSatang=price_satang)
+        await run_action(self.owner, booking, "check-in")
+        quote = await quote_checkout(self.owner, booking, finalPriceSatang=price_satang)
         wallet_satang = quote["maxWalletSatang"] if uses_wallet else 0
-        await api.complete_booking(
+        await complete_booking(
             self.owner,
             booking,
             finalPriceSatang=price_satang,
@@ -120,4 +127,4 @@ class LedgerScenario:
         )
 
     async def redeem_reward(self):
-        api.parse_success(await self.account.request_redemption(self.reward))
+        parse_success(await self.account.request_redemption(self.reward))

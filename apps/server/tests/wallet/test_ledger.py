@@ -7,7 +7,7 @@ from sqlmodel import update
 from tamnat.loyalty.models import Membership, Reward
 from tamnat.transaction import begin_transaction
 from tamnat.wallet.models import Wallet
-from tests.money_helpers import select_columns
+from tests.helpers import select_columns
 
 
 async def test_history_pages_newest_first(account):

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.helpers import get_error
-from tests.money_helpers import request_payment_settings, save_payment_settings, select_fields
+from tests.helpers import get_error, select_fields
+from tests.money_helpers import request_payment_settings, save_payment_settings
 
 
 async def get_settings(client, store):
