@@ -16,7 +16,7 @@ from tamnat.transaction import Transaction
 def build_content(
     booking: Booking, kind: NotificationKind, title: str, *, party_name: str, detail: str = ""
 ) -> NotificationContent:
-    summary = f"{party_name} · {booking.service_name} · {format_date_time(booking.start)}"
+    summary = f"{party_name} · {booking.service_name}\n{format_date_time(booking.start)}"
     subject = NotificationSubject(
         store_id=booking.store_id,
         branch_id=booking.branch_id,
