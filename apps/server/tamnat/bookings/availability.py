@@ -128,7 +128,7 @@ def build_search(
 
 
 def get_period_end(branch: Branch, last_date: date) -> datetime:
-    """Returns the latest time that a booking on or before `last_date` can block."""
+    """Returns the latest time that a new booking on or before `last_date` can block."""
     closing_time = branch.calendar.get_closing_time(last_date) or to_instant(last_date + ONE_DAY)
     return closing_time + timedelta(minutes=MAX_BUFFER_MINUTES)
 
@@ -136,9 +136,16 @@ def get_period_end(branch: Branch, last_date: date) -> datetime:
 async def load_search(
     transaction: Transaction, query: SlotQuery, first_date: date, last_date: date
 ) -> SlotSearch:
+    period = Interval(to_instant(first_date), get_period_end(query.branch, last_date))
+    return await load_period_search(transaction, query, period)
+
+
+async def load_period_search(
+    transaction: Transaction, query: SlotQuery, period: Interval
+) -> SlotSearch:
     calendars = await load_qualified_calendars(
         transaction,
-        Interval(to_instant(first_date), get_period_end(query.branch, last_date)),
+        period,
         branch_id=query.branch.id,
         service_id=query.service_id,
         ignored_booking_id=query.ignored_booking_id,

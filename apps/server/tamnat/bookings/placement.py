@@ -7,10 +7,11 @@ from uuid import UUID
 from sqlalchemy import bindparam, func
 from sqlmodel import col, select
 
-from tamnat.bookings.availability import SlotQuery, load_search
+from tamnat.bookings.availability import SlotQuery, load_period_search, load_search
 from tamnat.bookings.deadlines import calculate_no_show_deadline, get_next_reminder_time
 from tamnat.bookings.models import Booking, BookingStatus
 from tamnat.bookings.slots import SlotSearch
+from tamnat.clock import Interval
 from tamnat.errors import ConflictError, ErrorCode
 from tamnat.stores.service import emit_slots_update
 from tamnat.transaction import Transaction
@@ -37,13 +38,17 @@ class Placement:
     free_staff_ids: list[UUID]
 
 
+def require_qualified_staff(query: SlotQuery, search: SlotSearch) -> None:
+    if not search.staff_calendars:
+        message = f"staff {query.staff_id or 'any'} does not perform service {query.service_id}"
+        raise ConflictError(ErrorCode.STAFF_UNAVAILABLE, message)
+
+
 async def load_day_search(
     transaction: Transaction, query: SlotQuery, business_date: date
 ) -> SlotSearch:
     search = await load_search(transaction, query, business_date, business_date)
-    if not search.staff_calendars:
-        message = f"staff {query.staff_id or 'any'} does not perform service {query.service_id}"
-        raise ConflictError(ErrorCode.STAFF_UNAVAILABLE, message)
+    require_qualified_staff(query, search)
     return search
 
 
@@ -62,7 +67,9 @@ async def find_reassignment(
     transaction: Transaction, query: SlotQuery, booking: Booking
 ) -> Placement:
     """Keeps the time of `booking`, which may be in the past, off the grid or outside the hours."""
-    search = await load_day_search(transaction, query, booking.business_date)
+    period = Interval(booking.start, booking.blocked_end)
+    search = await load_period_search(transaction, query, period)
+    require_qualified_staff(query, search)
     return build_placement(query, search, booking.business_date, booking.start)
 
 

@@ -1,15 +1,19 @@
 """Changes a booking's time or staff member. The caller has locked the booking."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from tamnat.bookings.availability import CUSTOMER_NOTICE, OPERATOR_NOTICE, build_move_query
 from tamnat.bookings.events import emit_queue_updates
 from tamnat.bookings.models import Booking
 from tamnat.bookings.notifications import notify_customer, notify_operators
-from tamnat.bookings.placement import apply_placement, find_reassignment, find_slot_placement
+from tamnat.bookings.placement import (
+    Placement,
+    apply_placement,
+    find_reassignment,
+    find_slot_placement,
+)
 from tamnat.bookings.schemas import RescheduleRequest
-from tamnat.bookings.transitions import BookingAction, apply_action
+from tamnat.bookings.transitions import NOT_ARRIVED, BookingAction, apply_action
 from tamnat.bookings.waitlist import publish_freed_time
 from tamnat.catalog.service import get_staff
 from tamnat.errors import ConflictError, ErrorCode
@@ -20,10 +24,17 @@ from tamnat.transaction import Transaction
 async def reschedule_by_customer(
     transaction: Transaction, booking: Booking, body: RescheduleRequest
 ) -> None:
+    # A repeat succeeds even if the first request moved the booking to within REFUND_CUTOFF.
+    is_repeat = body.start == booking.start and body.staff_id in (None, booking.staff_id)
+    if is_repeat and booking.status in NOT_ARRIVED:
+        return
+
     apply_action(booking, BookingAction.RESCHEDULE, transaction.now)
+    query = await build_move_query(transaction, booking, body.staff_id, CUSTOMER_NOTICE)
+    placement = await find_slot_placement(transaction, query, body.start)
+    await change_placement(transaction, booking, placement)
     booking.is_any_staff = body.staff_id is None
-    if await change_placement(transaction, booking, body, CUSTOMER_NOTICE):
-        await notify_operators(transaction, booking, "ลูกค้าเลื่อนนัด", actor_id=booking.customer_id)
+    await notify_operators(transaction, booking, "ลูกค้าเลื่อนนัด", actor_id=booking.customer_id)
 
 
 async def move_by_store(
@@ -31,8 +42,15 @@ async def move_by_store(
 ) -> None:
     apply_action(booking, BookingAction.MOVE, transaction.now)
     is_time_changed = body.start != booking.start
-    if not await change_placement(transaction, booking, body, OPERATOR_NOTICE):
-        return
+    query = await build_move_query(transaction, booking, body.staff_id, OPERATOR_NOTICE)
+    if is_time_changed:
+        placement = await find_slot_placement(transaction, query, body.start)
+    else:
+        placement = await find_reassignment(transaction, query, booking)
+        if booking.staff_id in placement.free_staff_ids:
+            return
+
+    await change_placement(transaction, booking, placement)
     # A customer who chose "any" staff still has what they booked after a reassignment.
     if is_time_changed or not booking.is_any_staff:
         booking.is_moved_by_store = True
@@ -44,16 +62,8 @@ async def move_by_store(
 
 
 async def change_placement(
-    transaction: Transaction, booking: Booking, body: RescheduleRequest, notice: timedelta
-) -> bool:
-    """Returns False if `booking` already satisfies `body`."""
-    query = await build_move_query(transaction, booking, body.staff_id, notice)
-    if body.start == booking.start:
-        placement = await find_reassignment(transaction, query, booking)
-        if booking.staff_id in placement.free_staff_ids:
-            return False
-    else:
-        placement = await find_slot_placement(transaction, query, body.start)
+    transaction: Transaction, booking: Booking, placement: Placement
+) -> None:
     if booking.queue_no is not None and placement.business_date != booking.business_date:
         message = f"a checked-in booking must stay on business date {booking.business_date}"
         raise ConflictError(ErrorCode.QUEUE_DATE_FIXED, message)
@@ -62,4 +72,3 @@ async def change_placement(
     await publish_freed_time(transaction, booking.branch_id, booking.business_date)
     await apply_placement(transaction, booking, placement)
     await emit_queue_updates(transaction, booking, previous_staff_id=previous_staff_id)
-    return True

@@ -1,6 +1,6 @@
 import asyncio
 
-from tests.booking_helpers import get_booking, request_action
+from tests.booking_helpers import get_booking, request_action, request_closed_dates
 from tests.factories import create_staff, update_service
 from tests.helpers import TEST_DATE, format_time, get_error, parse_time, sort_status_codes
 from tests.notification_helpers import list_push_titles
@@ -75,6 +75,19 @@ async def test_reschedule_with_any_staff_takes_free_member(
     response = await request_reschedule(customer_client, booking, "16:00")
 
     assert response.json()["staffName"] == "ช่างเอก"
+
+
+async def test_staff_change_requires_start_in_grid(
+    owner_client, customer_client, branch, service, booking
+):
+    new_staff = await create_staff(owner_client, branch, service)
+    await request_closed_dates(owner_client, branch, [TEST_DATE])
+
+    response = await request_action(
+        customer_client, booking, "reschedule", start=booking["start"], staffId=new_staff["id"]
+    )
+
+    assert get_error(response) == (409, "slot_unavailable")
 
 
 async def test_repeated_reschedule_notifies_operators_once(

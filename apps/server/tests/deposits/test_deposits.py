@@ -111,6 +111,15 @@ async def test_reschedule_with_deposit_closes_at_cutoff(customer_client, clock, 
     assert get_error(response) == (409, "action_not_allowed")
 
 
+async def test_repeated_reschedule_into_cutoff_succeeds(customer_client, deposit_booking):
+    start = parse_time("10:00")
+    first = await run_action(customer_client, deposit_booking, "reschedule", start=start)
+
+    repeat = await run_action(customer_client, deposit_booking, "reschedule", start=start)
+
+    assert repeat == first
+
+
 async def test_prepayment_debits_amount_due(account, prepaid_booking):
     assert select_fields(prepaid_booking, "prepaidSatang", "dueSatang") == (40_000, 0)
     assert await account.get_balance_satang() == 50_000

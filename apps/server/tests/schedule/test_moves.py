@@ -56,7 +56,7 @@ async def test_move_to_other_staff_names_them_to_customer(
     )
 
     [push] = list_pushes(context, customer_client, "booking")
-    assert push["body"] == "ใบเตย แฮร์สตูดิโอ · ตัดผม · 15 ม.ค. 16:00 น.\nผู้ให้บริการ: ช่างเอก"
+    assert push["body"] == "ใบเตย แฮร์สตูดิโอ · ตัดผม\n15 ม.ค. 16:00 น.\nผู้ให้บริการ: ช่างเอก"
 
 
 async def test_checked_in_booking_stays_on_its_date(owner_client, booking):
@@ -108,6 +108,15 @@ async def test_reassignment_to_busy_staff_is_refused(
     other_client, booking, second_staff, create_booking, request_reassignment
 ):
     await create_booking(other_client, "14:30", staffId=second_staff["id"])
+
+    assert get_error(await request_reassignment(booking)) == (409, "slot_taken")
+
+
+async def test_reassignment_to_busy_staff_is_refused_outside_shortened_hours(
+    owner_client, other_client, branch, booking, second_staff, create_booking, request_reassignment
+):
+    await create_booking(other_client, "14:30", staffId=second_staff["id"])
+    await update_branch(owner_client, branch, hours=build_hours("10:00", "12:00"))
 
     assert get_error(await request_reassignment(booking)) == (409, "slot_taken")
 
