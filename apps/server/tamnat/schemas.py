@@ -1,5 +1,6 @@
 """The base of every request and response schema, and the field types that features share."""
 
+import string
 from datetime import UTC, date, datetime
 from typing import Annotated, Any, TypeVar
 
@@ -11,8 +12,10 @@ from tamnat.codes import normalize_code
 from tamnat.errors import ErrorCode
 from tamnat.money import to_satang
 from tamnat.phone import parse_mobile_number, parse_phone_number
+from tamnat.text import ZERO_WIDTH_CHARACTERS
 
 MAX_AMOUNT_BAHT = 1_000_000
+BLANK_CHARACTERS = string.whitespace + ZERO_WIDTH_CHARACTERS
 
 
 class ApiModel(BaseModel):
@@ -42,7 +45,7 @@ def clean_text(value: object) -> object:
         return value
     if "\x00" in value:
         raise ValueError("text must not contain a NUL character")
-    return value.strip().strip("\u200b\ufeff ")
+    return value.strip().strip(BLANK_CHARACTERS)
 
 
 CleanText = BeforeValidator(clean_text)

@@ -4,7 +4,8 @@ import re
 import unicodedata
 
 THAI_DIGIT_TABLE = str.maketrans("๐๑๒๓๔๕๖๗๘๙", "0123456789")
-ZERO_WIDTH_TABLE = str.maketrans("", "", "\u200b\ufeff")
+ZERO_WIDTH_CHARACTERS = "\u200b\ufeff"
+ZERO_WIDTH_TABLE = str.maketrans("", "", ZERO_WIDTH_CHARACTERS)
 
 TONE_MARK = "[\u0e48-\u0e4c]"
 STACKED_VOWEL = "[\u0e31\u0e34-\u0e3a\u0e47]"

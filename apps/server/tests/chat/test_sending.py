@@ -95,6 +95,7 @@ async def test_text_is_stored_unchanged(customer_chat, text):
     [
         pytest.param({"text": "ก" * 2001}, id="over_limit"),
         pytest.param({"text": " \n "}, id="blank"),
+        pytest.param({"text": "\u200b\n\u200b"}, id="blank_with_zero_width_spaces"),
         pytest.param({"text": "a\x00b"}, id="nul"),
         pytest.param({"text": "a\ud83d"}, id="lone_surrogate"),
         pytest.param({}, id="no_content"),
