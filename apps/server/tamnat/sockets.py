@@ -87,11 +87,11 @@ class SocketHandlers:
         return {"data": None}
 
     async def handle_message_send(self, socket_id: str, payload: object = None) -> Acknowledgement:
-        socket_session = await self.server.get_session(socket_id)
+        token = (await self.server.get_session(socket_id))["token"]
         try:
             body = parse_payload(MessageCreate, payload)
             async with begin_transaction(self.context) as transaction:
-                principal = await authenticate_token(transaction, socket_session["token"])
+                principal = await authenticate_token(transaction, token, lock_session=True)
                 message = await send_message(transaction, principal.user, body)
         except Exception as error:
             return {"error": describe_error(error)}

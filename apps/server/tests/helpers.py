@@ -56,14 +56,14 @@ async def wait_until(predicate):
             await asyncio.sleep(0.005)
 
 
-async def wait_for_blocked_query(engine):
-    """Returns once a query in the database of `engine` is waiting for a lock."""
+async def wait_for_blocked_query(engine, query_count=1):
+    """Returns once `query_count` queries in the database of `engine` are waiting for a lock."""
     statement = text(
-        "SELECT pid FROM pg_stat_activity"
+        "SELECT count(*) FROM pg_stat_activity"
         " WHERE datname = current_database() AND wait_event_type = 'Lock'"
     )
     async with asyncio.timeout(WAIT_TIMEOUT_SECONDS), engine.connect() as connection:
-        while not await connection.scalar(statement):
+        while await connection.scalar(statement) < query_count:
             # pg_stat_activity is constant within a transaction.
             await connection.rollback()
 

@@ -75,7 +75,7 @@ async def seed_store(
         await memberships.save_settings(transaction, store_id, definition.loyalty_settings)
     for reward in definition.rewards:
         store.rewards[reward.title] = await create_reward(transaction, store_id, reward)
-    seed_promotions(transaction, timeline, store)
+    await seed_promotions(transaction, timeline, store)
     return store
 
 
@@ -97,7 +97,7 @@ async def seed_staff(
     return await create_staff(transaction, BranchAccess(branch, store.operator), body)
 
 
-def seed_promotions(transaction: Transaction, timeline: Timeline, store: SeededStore) -> None:
+async def seed_promotions(transaction: Transaction, timeline: Timeline, store: SeededStore) -> None:
     for promotion in store.definition.promotions:
         body = PromotionWrite(
             title=promotion.title,
@@ -105,11 +105,12 @@ def seed_promotions(transaction: Transaction, timeline: Timeline, store: SeededS
             starts_at=timeline.get_instant(promotion.start_day_offset, "00:00"),
             ends_at=timeline.get_instant(promotion.end_day_offset, "00:00"),
         )
-        create_promotion(transaction, store.id, body)
+        await create_promotion(transaction, store.id, body)
         timeline.add_event(body.starts_at + PROMOTION_NOTIFICATION_DELAY, run_due_jobs)
 
 
 async def grant_staff_role(transaction: Transaction, store: SeededStore, user: User) -> None:
     """Also makes `user` the `operator` of `store`."""
-    await accept_invitation(transaction, user, create_invitation(transaction, store.id).code)
+    invitation = await create_invitation(transaction, store.id)
+    await accept_invitation(transaction, user, invitation.code)
     store.operator = await require_operator(transaction, user, store.id)

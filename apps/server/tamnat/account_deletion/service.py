@@ -81,6 +81,8 @@ async def lock_account(transaction: Transaction, user_id: UUID) -> User:
 
 async def delete_personal_data(transaction: Transaction, user_id: UUID) -> None:
     session = transaction.session
+    # Runs first, because it waits for the user's writes in progress and blocks new ones.
+    await revoke_sessions(transaction, col(AuthSession.user_id) == user_id)
     user = await lock_account(transaction, user_id)
     await check_blockers(transaction, user_id)
 
@@ -88,7 +90,6 @@ async def delete_personal_data(transaction: Transaction, user_id: UUID) -> None:
     file_keys = await list_personal_file_keys(transaction, user_id)
     await session.exec(delete(Conversation).filter_by(customer_id=user_id))
     await delete_media(transaction, file_keys)
-    await revoke_sessions(transaction, col(AuthSession.user_id) == user_id)
     await session.exec(delete(EmailCode).filter_by(email=user.email))
 
     await detach_no_shows(transaction, user_id)

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tamnat.accounts.models import User
@@ -19,8 +19,12 @@ async def get_bearer_token(bearer: Bearer) -> str:
 BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
-async def get_current_user(transaction: RequestTransaction, token: BearerToken) -> User:
-    return (await authenticate_token(transaction, token)).user
+async def get_current_user(
+    transaction: RequestTransaction, token: BearerToken, request: Request
+) -> User:
+    """A request that writes locks its session, so it can't commit after the account's deletion."""
+    principal = await authenticate_token(transaction, token, lock_session=request.method != "GET")
+    return principal.user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -20,7 +20,10 @@ SESSION_USER_QUERY = (
     select(User)
     .join(AuthSession)
     .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+    # A sign-in that overlaps an account deletion can insert its session afterwards.
+    .where(col(User.deleted_at).is_(None))
 )
+SESSION_LOCK_QUERY = SESSION_USER_QUERY.with_for_update(read=True, key_share=True, of=AuthSession)
 
 
 @dataclass(frozen=True)
@@ -42,7 +45,10 @@ def create_session(transaction: Transaction, user: User) -> SessionRead:
     return SessionRead(token=token, user=UserRead.model_validate(user))
 
 
-async def authenticate_token(transaction: Transaction, token: str) -> Principal:
+async def authenticate_token(
+    transaction: Transaction, token: str, *, lock_session: bool = False
+) -> Principal:
+    """`lock_session` takes a shared lock, so that a revocation waits until `transaction` ends."""
     try:
         claims = jwt.decode(token, load_signing_key(transaction.context.secret_key))
     except jwt.InvalidTokenError as error:
@@ -50,7 +56,8 @@ async def authenticate_token(transaction: Transaction, token: str) -> Principal:
 
     session_id = UUID(claims["sid"])
     params = {"session_id": session_id, "now": transaction.now}
-    user = await transaction.session.scalar(SESSION_USER_QUERY, params)
+    query = SESSION_LOCK_QUERY if lock_session else SESSION_USER_QUERY
+    user = await transaction.session.scalar(query, params)
     if user is None:
         raise UnauthenticatedError("token has expired or was revoked")
     return Principal(user, session_id)

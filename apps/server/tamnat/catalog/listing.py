@@ -7,7 +7,7 @@ from sqlmodel import col, select
 
 from tamnat.catalog.models import Service, Staff
 from tamnat.stores.models import Branch, Store
-from tamnat.stores.service import emit_slots_update, list_branches
+from tamnat.stores.service import emit_slots_update, list_branches, lock_open_store
 from tamnat.text import build_search_text
 from tamnat.transaction import Transaction
 
@@ -52,7 +52,7 @@ async def load_catalog(transaction: Transaction, store: Store) -> Catalog:
 
 async def lock_catalog(transaction: Transaction, store_id: UUID) -> Catalog:
     """The store's row lock serializes edits, so that derived columns reflect all of them."""
-    return await load_catalog(transaction, await transaction.lock_row(Store, store_id))
+    return await load_catalog(transaction, await lock_open_store(transaction, store_id))
 
 
 def filter_offered_services(services: list[Service], staff: list[Staff]) -> list[Service]:

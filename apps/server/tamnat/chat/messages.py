@@ -74,7 +74,6 @@ async def check_message_rate(transaction: Transaction, sender_id: UUID) -> None:
 
 
 async def lock_sender(transaction: Transaction, participant: Participant, sender: User) -> None:
-    """Also waits for an account deletion in progress, so that no message outlives it."""
     if participant.side == ChatSide.CUSTOMER:
         await register_customer(transaction, participant.key)
     else:

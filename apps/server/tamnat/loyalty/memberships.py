@@ -16,6 +16,7 @@ from tamnat.pagination import SERIAL_KEY, Keyset, Page, PageParams
 from tamnat.stores.customers import CustomerKey
 from tamnat.stores.models import Store
 from tamnat.stores.schemas import StoreEvent
+from tamnat.stores.service import lock_open_store
 from tamnat.transaction import Transaction
 
 LEVEL_NAMES = {Level.GOLD: "โกลด์", Level.PLATINUM: "แพลทินัม"}
@@ -100,7 +101,7 @@ async def update_level(transaction: Transaction, store: Store, membership: Membe
 
 async def save_settings(transaction: Transaction, store_id: UUID, body: LoyaltySettings) -> None:
     """Members who already meet a lowered threshold rise at once."""
-    store = await transaction.lock_row(Store, store_id)
+    store = await lock_open_store(transaction, store_id)
     store.sqlmodel_update(body.model_dump())
     memberships = await transaction.session.exec(
         select(Membership)

@@ -9,7 +9,7 @@ from tamnat.loyalty.memberships import change_points, lock_membership
 from tamnat.loyalty.models import PointsReason, Reward, Voucher
 from tamnat.loyalty.schemas import RewardWrite, VoucherCreate
 from tamnat.stores.customers import CustomerKey
-from tamnat.stores.service import check_catalog_size, get_store, require_open_store
+from tamnat.stores.service import check_catalog_size, get_store, lock_open_store, require_open_store
 from tamnat.transaction import Transaction
 
 VOUCHER_LIFETIME = timedelta(days=90)
@@ -32,6 +32,7 @@ async def lock_reward(transaction: Transaction, store_id: UUID, reward_id: UUID)
 
 
 async def create_reward(transaction: Transaction, store_id: UUID, body: RewardWrite) -> Reward:
+    await lock_open_store(transaction, store_id)
     check_catalog_size("rewards", len(await list_rewards(transaction, store_id)))
     reward = Reward(**body.model_dump(), store_id=store_id)
     transaction.session.add(reward)

@@ -45,7 +45,8 @@ async def upload_media(
         purpose=MediaPurpose(purpose),
     )
     async with begin_transaction(context) as transaction:
-        # The first check only spares the conversion: simultaneous uploads all pass it.
+        await authenticate_token(transaction, token, lock_session=True)
+        # The first rate check only avoids the conversion: simultaneous uploads all pass it.
         await transaction.lock_row(User, uploader.id)
         await uploads.check_upload_rate(transaction, uploader.id)
         return await service.save_media(

@@ -7,6 +7,7 @@ from tamnat.errors import ErrorCode, InvalidInputError, NotFoundError
 from tamnat.pagination import INSTANT_KEY, Keyset, Page, PageParams
 from tamnat.promotions.models import Promotion
 from tamnat.promotions.schemas import PromotionRead, PromotionWrite
+from tamnat.stores.service import lock_open_store
 from tamnat.transaction import Transaction
 
 LATEST_END_FIRST = Keyset([Promotion.ends_at, Promotion.id], INSTANT_KEY)
@@ -39,10 +40,19 @@ async def list_promotions(
     return LATEST_END_FIRST.build_page(items, params)
 
 
-def create_promotion(transaction: Transaction, store_id: UUID, body: PromotionWrite) -> Promotion:
+async def create_promotion(
+    transaction: Transaction, store_id: UUID, body: PromotionWrite
+) -> Promotion:
+    """Returns an existing promotion equal to `body`, so that a retry notifies nobody twice."""
     if body.ends_at <= transaction.now:
         message = f"endsAt must be in the future, got {body.ends_at}"
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message)
+
+    await lock_open_store(transaction, store_id)
+    repeat_query = select(Promotion).filter_by(**body.model_dump(), store_id=store_id)
+    if existing_promotion := (await transaction.session.exec(repeat_query)).first():
+        return existing_promotion
+
     promotion = Promotion(**body.model_dump(), store_id=store_id)
     transaction.session.add(promotion)
     return promotion

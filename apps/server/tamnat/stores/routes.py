@@ -86,8 +86,7 @@ async def revoke_staff_role(transaction: RequestTransaction, owner: Owner, user_
 
 @router.post("/stores/{store_id}/invitations", status_code=201)
 async def create_invitation(transaction: RequestTransaction, owner: Owner) -> InvitationRead:
-    await team.check_invitation_limit(transaction, owner.store_id)
-    return InvitationRead.model_validate(team.create_invitation(transaction, owner.store_id))
+    return InvitationRead.model_validate(await team.create_invitation(transaction, owner.store_id))
 
 
 @router.delete("/stores/{store_id}/invitations/{invitation_id}", status_code=204)

@@ -52,6 +52,13 @@ def require_open_store(store: Store) -> None:
         raise ConflictError(ErrorCode.STORE_CLOSED, f"store {store.id} has closed")
 
 
+async def lock_open_store(transaction: Transaction, store_id: UUID) -> Store:
+    """A closure can commit between a request's access check and this lock."""
+    store = await transaction.lock_row(Store, store_id)
+    require_open_store(store)
+    return store
+
+
 def check_catalog_size(resource: str, row_count: int) -> None:
     if row_count >= MAX_CATALOG_SIZE:
         message = f"the limit is {MAX_CATALOG_SIZE} {resource} per store"
@@ -70,7 +77,7 @@ async def create_store(transaction: Transaction, owner: User, body: StoreWrite) 
 
 
 async def update_store(transaction: Transaction, operator: StaffRole, body: StoreWrite) -> Store:
-    store = await transaction.lock_row(Store, operator.store_id)
+    store = await lock_open_store(transaction, operator.store_id)
     await replace_photos(
         transaction,
         old_keys=store.photo_keys,
@@ -84,7 +91,7 @@ async def update_store(transaction: Transaction, operator: StaffRole, body: Stor
 
 
 async def create_branch(transaction: Transaction, store_id: UUID, body: BranchWrite) -> Branch:
-    store = await transaction.lock_row(Store, store_id)
+    store = await lock_open_store(transaction, store_id)
     check_catalog_size("branches", len(await list_branches(transaction, store_id)))
     branch = Branch(**dict(body), store_id=store_id, created_at=transaction.now)
     index_branch(store, branch)
@@ -93,7 +100,7 @@ async def create_branch(transaction: Transaction, store_id: UUID, body: BranchWr
 
 
 async def update_branch(transaction: Transaction, branch: Branch, body: BranchWrite) -> None:
-    store = await transaction.lock_row(Store, branch.store_id)
+    store = await lock_open_store(transaction, branch.store_id)
     await transaction.lock_row(Branch, branch.id)
     branch.sqlmodel_update(dict(body))
     index_branch(store, branch)

@@ -13,7 +13,7 @@ from tamnat.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundE
 from tamnat.stores.access import find_operator
 from tamnat.stores.models import Invitation, Role, StaffRole, Store
 from tamnat.stores.schemas import InvitationRead, OperatedStore, OperatorRead, StoreEvent, TeamRead
-from tamnat.stores.service import check_catalog_size
+from tamnat.stores.service import check_catalog_size, lock_open_store
 from tamnat.stores.views import build_store_summary
 from tamnat.transaction import Transaction
 
@@ -59,11 +59,9 @@ async def list_valid_invitations(transaction: Transaction, store_id: UUID) -> li
     return list(await transaction.session.exec(statement))
 
 
-async def check_invitation_limit(transaction: Transaction, store_id: UUID) -> None:
+async def create_invitation(transaction: Transaction, store_id: UUID) -> Invitation:
+    await lock_open_store(transaction, store_id)
     check_catalog_size("invitations", len(await list_valid_invitations(transaction, store_id)))
-
-
-def create_invitation(transaction: Transaction, store_id: UUID) -> Invitation:
     invitation = Invitation(
         store_id=store_id, code=generate_code(), expires_at=transaction.now + INVITATION_LIFETIME
     )

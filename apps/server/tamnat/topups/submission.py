@@ -18,8 +18,7 @@ from tamnat.notifications.schemas import NotificationContent, NotificationSubjec
 from tamnat.notifications.service import notify_users
 from tamnat.stores.access import list_operator_ids
 from tamnat.stores.customers import CustomerKey, register_customer
-from tamnat.stores.models import Store
-from tamnat.stores.service import require_open_store
+from tamnat.stores.service import lock_open_store
 from tamnat.topups.review import emit_topups_update
 from tamnat.topups.rules import calculate_topup
 from tamnat.topups.schemas import TopupCreate
@@ -35,8 +34,7 @@ async def submit_topup(
 ) -> WalletEntry:
     require_complete_profile(customer)
     # The store's lock serializes the duplicate check across customers, and excludes a closure.
-    store = await transaction.lock_row(Store, store_id)
-    require_open_store(store)
+    store = await lock_open_store(transaction, store_id)
     key = CustomerKey(store_id, customer.id)
     await register_customer(transaction, key)
     wallet = await lock_wallet(transaction, key)

@@ -4,6 +4,7 @@ from sqlmodel import col, delete, select
 
 from tamnat.errors import ErrorCode, InvalidInputError
 from tamnat.stores.models import Store
+from tamnat.stores.service import lock_open_store
 from tamnat.transaction import Transaction
 from tamnat.wallet.models import TopupTier
 from tamnat.wallet.schemas import PaymentSettings, Tier
@@ -21,7 +22,7 @@ async def get_settings(transaction: Transaction, store: Store) -> PaymentSetting
 
 
 async def save_settings(transaction: Transaction, store_id: UUID, body: PaymentSettings) -> None:
-    store = await transaction.lock_row(Store, store_id)
+    store = await lock_open_store(transaction, store_id)
     store.sqlmodel_update(body.model_dump(exclude={"tiers"}))
     if store.deposit_baht > 0 and not store.accepts_topups:
         message = "depositBaht above 0 requires bankAccountNumber or promptpayId"

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.factories import create_store
@@ -10,6 +12,26 @@ async def test_staff_can_edit_promotion(staff_client, promotions_url, promotion,
     await staff_client.put(promotion_url, json=edited_promotion)
 
     assert (await staff_client.get_json(promotions_url))["items"] == [edited_promotion]
+
+
+async def test_simultaneous_identical_requests_create_one_promotion(owner_client, promotions_url):
+    body = {"title": "ลด 20%", "startsAt": parse_time("12:00"), "endsAt": parse_time("16:00")}
+
+    first, second = await asyncio.gather(
+        owner_client.post_json(promotions_url, **body),
+        owner_client.post_json(promotions_url, **body),
+    )
+
+    assert second["id"] == first["id"]
+
+
+@pytest.mark.parametrize("fields", [{"body": "เฉพาะทำสี"}, {"endsAt": parse_time("17:00")}])
+async def test_promotion_that_differs_in_one_field_is_created(
+    owner_client, promotions_url, promotion, fields
+):
+    new_promotion = await owner_client.post_json(promotions_url, **promotion | fields)
+
+    assert new_promotion["id"] != promotion["id"]
 
 
 async def test_customer_cannot_create_promotion(customer_client, promotions_url, promotion):

@@ -61,6 +61,17 @@ async def test_edited_promotion_is_not_sent_again(
     assert list_recipient_ids(context) == [follower_client.user.id]
 
 
+async def test_repeated_creation_is_not_sent_again(
+    context, owner_client, follower_client, promotions_url, promotion
+):
+    await run_jobs_at(context, "12:00")
+
+    await owner_client.post_json(promotions_url, **promotion)
+    await run_jobs_at(context, "12:01")
+
+    assert list_recipient_ids(context) == [follower_client.user.id]
+
+
 async def test_deleted_promotion_is_not_sent(context, owner_client, follower_client, promotion_url):
     await owner_client.delete(promotion_url)
 
