@@ -21,6 +21,8 @@ MEDIA_DIRECTORY = Path(__file__).parent / "media"
 def create_dev_context(database_url: str, media_directory: Path, clock: Clock) -> AppContext:
     settings = Settings(
         database_url=database_url,
+        # Parallel test workers must fit in PostgreSQL's default of 100 connections.
+        database_pool_size=10,
         secret_key=SecretStr("development-only-secret-key-not-for-production"),
         public_url="http://localhost",
         cors_origins=["*"],

@@ -12,7 +12,7 @@ logger = logging.getLogger("dev")
 
 
 class ManualClock:
-    """Stands still until it is set or advanced."""
+    """Returns a constant time until it is set or advanced."""
 
     def __init__(self, time: datetime) -> None:
         self.set_time(time)

@@ -1,6 +1,7 @@
 """Converts every failure to an `ErrorResponse`."""
 
 import logging
+from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -43,10 +44,13 @@ def convert_to_app_error(error: Exception) -> AppError:
     return InternalError(ErrorCode.INTERNAL_ERROR, "unexpected error; see the server's log")
 
 
+def serialize_error(error: AppError) -> dict[str, Any]:
+    return ErrorResponse(code=error.code, message=error.detail).to_json()
+
+
 async def handle_error(_request: Request, error: Exception) -> JSONResponse:
     app_error = convert_to_app_error(error)
-    body = ErrorResponse(code=app_error.code, message=app_error.detail)
-    return JSONResponse(body.to_json(), app_error.status_code)
+    return JSONResponse(serialize_error(app_error), app_error.status_code)
 
 
 async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:

@@ -20,7 +20,7 @@ from tamnat.realtime import create_socket_server
 
 
 def reduce_collection_pauses() -> None:
-    """A full garbage collection stops every request while it visits each object."""
+    """A full garbage collection blocks the event loop while it traverses every object."""
     gc.collect()
     gc.freeze()
     gc.set_threshold(10_000)

@@ -10,10 +10,10 @@ from tamnat.accounts.sessions import authenticate_token, register_socket, unregi
 from tamnat.chat.messages import send_message
 from tamnat.chat.schemas import MessageCreate
 from tamnat.context import AppContext
-from tamnat.error_handlers import convert_to_app_error, convert_validation_error
+from tamnat.error_handlers import convert_to_app_error, convert_validation_error, serialize_error
 from tamnat.errors import InvalidInputError
 from tamnat.realtime import get_slots_room, get_user_room
-from tamnat.schemas import ApiModel, ErrorResponse, ModelT, Token
+from tamnat.schemas import ApiModel, ModelT, Token
 from tamnat.stores.schemas import SlotsSubscription
 from tamnat.transaction import begin_transaction
 
@@ -33,9 +33,8 @@ def parse_payload(model: type[ModelT], payload: object) -> ModelT:
         raise convert_validation_error(error) from error
 
 
-def describe_error(error: Exception) -> dict[str, Any]:
-    app_error = convert_to_app_error(error)
-    return ErrorResponse(code=app_error.code, message=app_error.detail).to_json()
+def build_error_acknowledgement(error: Exception) -> Acknowledgement:
+    return {"error": serialize_error(convert_to_app_error(error))}
 
 
 class SocketHandlers:
@@ -58,7 +57,8 @@ class SocketHandlers:
                 principal = await authenticate_token(transaction, token)
                 register_socket(transaction, socket_id=socket_id, session_id=principal.session_id)
         except Exception as error:
-            raise socket_exceptions.ConnectionRefusedError(describe_error(error)["code"]) from error
+            error_code = convert_to_app_error(error).code.value
+            raise socket_exceptions.ConnectionRefusedError(error_code) from error
         await self.server.save_session(socket_id, {"token": token, "slots_room": None})
         await self.server.enter_room(socket_id, get_user_room(principal.user.id))
 
@@ -77,7 +77,7 @@ class SocketHandlers:
         try:
             branch_id = parse_payload(SlotsSubscription, payload).branch_id
         except InvalidInputError as error:
-            return {"error": describe_error(error)}
+            return build_error_acknowledgement(error)
         async with self.server.session(socket_id) as socket_session:
             if socket_session["slots_room"]:
                 await self.server.leave_room(socket_id, socket_session["slots_room"])
@@ -94,5 +94,5 @@ class SocketHandlers:
                 principal = await authenticate_token(transaction, token, lock_session=True)
                 message = await send_message(transaction, principal.user, body)
         except Exception as error:
-            return {"error": describe_error(error)}
+            return build_error_acknowledgement(error)
         return {"data": message.to_json()}

@@ -49,7 +49,7 @@ class Transaction:
     session: AsyncSession
     now: datetime
     effects: list[Effect] = field(default_factory=list)
-    # `claim_row` skips the first and sets the second, so that a job can pass a row that fails.
+    # `run_job` adds the `claimed_row_id` of a failed transaction to `excluded_row_ids`.
     excluded_row_ids: list[object] = field(default_factory=list)
     claimed_row_id: object = None
 
@@ -58,11 +58,17 @@ class Transaction:
         self.session.add(row)
         await self.session.flush()
 
+    async def get_row(self, model: type[RowT], primary_key: object) -> RowT:
+        row = await self.session.get(model, primary_key)
+        if row is None:
+            raise NotFoundError(model.__name__, primary_key)
+        return row
+
     async def lock_row(self, model: type[RowT], primary_key: object) -> RowT:
         """Takes `FOR NO KEY UPDATE` on a row, and returns its latest committed state.
 
-        Locks are taken in one order: store, branch, store customer, booking, wallet, membership,
-        reward or voucher.
+        Locks are taken in one order: session, store, branch, store customer, user, booking, wallet,
+        membership, reward or voucher.
         """
         key_values = primary_key if isinstance(primary_key, tuple) else (primary_key,)
         params = {f"key_{index}": value for index, value in enumerate(key_values)}
@@ -80,7 +86,7 @@ class Transaction:
         return await self.lock_row(model, primary_key)
 
     async def claim_row(self, statement: SelectOfScalar[RowT]) -> RowT | None:
-        """Locks the first row of `statement` that no other transaction has locked."""
+        """Locks the first row of `statement` that is neither locked nor in `excluded_row_ids`."""
         claim = (
             statement.where(statement.selected_columns.id.not_in(self.excluded_row_ids))
             .limit(1)
@@ -114,7 +120,7 @@ async def begin_transaction(context: AppContext) -> AsyncIterator[Transaction]:
         try:
             await effect()
         except Exception:
-            # The change is stored, so the caller must not be told that it failed.
+            # The transaction has committed, so the request must still succeed.
             logger.exception("An after-commit effect failed")
 
 

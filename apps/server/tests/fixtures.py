@@ -25,7 +25,7 @@ async def customer_client(factory):
 
 @pytest.fixture
 async def other_client(factory):
-    """A signed-in user who has nothing to do with `store`."""
+    """A signed-in user with no relation to `store`."""
     return await factory.create_client("แพร", "+66856789012")
 
 

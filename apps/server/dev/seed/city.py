@@ -24,7 +24,7 @@ UNREAD_NOTIFICATION_AGE = timedelta(hours=3)
 
 
 async def is_database_seeded(context: AppContext) -> bool:
-    # The test logins prove nothing, because signing in also creates them.
+    # A test login can't be the marker, because signing in also creates it.
     statement = select(User.id).where(User.email == build_email(0))
     async with begin_transaction(context) as transaction:
         return await transaction.session.scalar(statement) is not None

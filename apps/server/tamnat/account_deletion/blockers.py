@@ -1,6 +1,6 @@
 """What must be settled before an account is deleted or a store is closed."""
 
-from typing import Any, Literal
+from typing import Any, Literal, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, literal, union_all
@@ -13,16 +13,26 @@ from tamnat.stores.models import Store
 from tamnat.transaction import Transaction
 from tamnat.wallet.models import Wallet, WalletEntry, WalletEntryStatus
 
-# For each kind: its model, the condition under which a row blocks, and the row's amount.
-OBLIGATIONS: dict[BlockerKind, tuple[Any, Any, Any]] = {
-    BlockerKind.PENDING_TOPUP: (
+
+class Obligation(NamedTuple):
+    """A row of `model` blocks while `condition` holds."""
+
+    kind: BlockerKind
+    model: Any
+    condition: Any
+    amount: Any
+
+
+OBLIGATIONS = [
+    Obligation(
+        BlockerKind.PENDING_TOPUP,
         WalletEntry,
         WalletEntry.status == WalletEntryStatus.PENDING,
         WalletEntry.transferred_satang,
     ),
-    BlockerKind.ACTIVE_BOOKING: (Booking, IS_ACTIVE, literal(0)),
-    BlockerKind.BALANCE: (Wallet, Wallet.balance_satang > 0, Wallet.balance_satang),
-}
+    Obligation(BlockerKind.ACTIVE_BOOKING, Booking, IS_ACTIVE, literal(0)),
+    Obligation(BlockerKind.BALANCE, Wallet, Wallet.balance_satang > 0, Wallet.balance_satang),
+]
 
 
 def select_obligations(party_column: Literal["customer_id", "store_id"]) -> Any:
@@ -33,7 +43,7 @@ def select_obligations(party_column: Literal["customer_id", "store_id"]) -> Any:
         .join(model, model.store_id == Store.id)
         .where(getattr(model, party_column) == bindparam("party_id"), condition)
         .group_by(col(Store.id))
-        for index, (kind, (model, condition, amount)) in enumerate(OBLIGATIONS.items())
+        for index, (kind, model, condition, amount) in enumerate(OBLIGATIONS)
     ]
     return union_all(*statements).order_by("kind_index")
 

@@ -23,10 +23,7 @@ class BookingAccess:
 async def get_booking(
     transaction: RequestTransaction, _user: CurrentUser, booking_id: UUID
 ) -> Booking:
-    booking = await transaction.session.get(Booking, booking_id)
-    if booking is None:
-        raise NotFoundError("booking", booking_id)
-    return booking
+    return await transaction.get_row(Booking, booking_id)
 
 
 UncheckedBooking = Annotated[Booking, Depends(get_booking)]

@@ -45,7 +45,7 @@ BRANCH_SERVICE_LOCK_QUERY = (
 
 @dataclass(frozen=True)
 class SlotQuery:
-    """What someone wants to book or move. A null `staff_id` means any qualified staff member."""
+    """The criteria for a new or moved booking. A null `staff_id` is any qualified staff."""
 
     branch: Branch
     service_id: UUID

@@ -102,8 +102,8 @@ async def create_booking(transaction: Transaction, customer: User, body: Booking
     store, branch, service = await lock_branch_with_service(
         transaction, body.branch_id, body.service_id
     )
-    if earlier_id := await find_booking_id_by_request(transaction, customer.id, body.request_id):
-        return earlier_id
+    if existing_id := await find_booking_id_by_request(transaction, customer.id, body.request_id):
+        return existing_id
 
     query = SlotQuery.from_service(branch, service, body.staff_id, CUSTOMER_NOTICE)
     placement = await find_slot_placement(transaction, query, body.start)
@@ -134,7 +134,7 @@ async def create_booking(transaction: Transaction, customer: User, body: Booking
 async def insert_customer_booking(
     transaction: Transaction, key: CustomerKey, booking: Booking
 ) -> None:
-    """Takes the deposit, or stores `booking` as a hold if the balance is short."""
+    """Debits the deposit, or stores `booking` as a hold if the balance is insufficient."""
     await register_customer(transaction, key)
     wallet = await lock_wallet(transaction, key) if booking.deposit_satang else None
     if wallet and wallet.balance_satang < booking.deposit_satang:

@@ -12,7 +12,7 @@ from tamnat.transaction import Transaction
 async def emit_queue_updates(
     transaction: Transaction, booking: Booking, *, previous_staff_id: UUID | None = None
 ) -> None:
-    """Tells the customer and the operators, and each customer whose position may have changed."""
+    """Emits to the customer, the operators and each customer whose position may have changed."""
     staff_ids = {booking.staff_id, previous_staff_id or booking.staff_id}
     queue = await load_queues(transaction, [booking], staff_ids) if booking.queue_no else []
     operator_ids = await list_operator_ids(transaction, booking.store_id)

@@ -113,7 +113,7 @@ class Booking(Table, table=True):
 
     price_satang: int
     is_starting_price: bool = False
-    # Cleared when the voucher is released, so a voucher has one live booking.
+    # Cleared when the voucher is released, so that another booking can use it.
     voucher_id: UUID | None = Field(default=None, foreign_key="vouchers.id", unique=True)
     discount_satang: int = 0
     deposit_satang: int = 0
@@ -143,7 +143,7 @@ class Booking(Table, table=True):
 
     @property
     def held_satang(self) -> int:
-        """What the wallet paid before checkout and has not got back."""
+        """The amount debited from the wallet before checkout and not refunded."""
         return self.paid_deposit_satang + self.prepaid_satang - self.refunded_satang
 
     @property
@@ -204,7 +204,7 @@ class Receipt(Table, table=True):
 
 
 class WaitlistEntry(Table, table=True):
-    """Deleted once its customer has been told, or its day has passed. A null staff is "any"."""
+    """Deleted once its customer is notified or its date has passed. A null `staff_id` is "any"."""
 
     __tablename__ = "waitlist_entries"
     __table_args__ = (

@@ -1,4 +1,4 @@
-"""What a booking's customer and operators are told."""
+"""Notifications to a booking's customer and operators."""
 
 from uuid import UUID
 
@@ -9,7 +9,7 @@ from tamnat.notifications.models import NotificationKind
 from tamnat.notifications.schemas import NotificationContent, NotificationSubject
 from tamnat.notifications.service import notify_users
 from tamnat.stores.access import list_operator_ids
-from tamnat.stores.models import Store
+from tamnat.stores.service import get_store
 from tamnat.transaction import Transaction
 
 
@@ -33,7 +33,7 @@ async def notify_customer(
 ) -> None:
     if booking.customer_id is None:
         return
-    store = await transaction.session.get_one(Store, booking.store_id)
+    store = await get_store(transaction, booking.store_id)
     content = build_content(booking, kind, title, party_name=store.name, detail=detail)
     await notify_users(transaction, [booking.customer_id], content)
 

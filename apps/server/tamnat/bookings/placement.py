@@ -1,4 +1,4 @@
-"""Gives a booking its time and staff member. The caller holds the branch's lock."""
+"""Assigns a booking's time and staff member. The caller holds the branch's lock."""
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta

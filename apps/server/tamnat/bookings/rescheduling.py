@@ -13,7 +13,7 @@ from tamnat.bookings.placement import (
     find_slot_placement,
 )
 from tamnat.bookings.schemas import RescheduleRequest
-from tamnat.bookings.transitions import NOT_ARRIVED, BookingAction, apply_action
+from tamnat.bookings.transitions import BEFORE_CHECK_IN, BookingAction, apply_action
 from tamnat.bookings.waitlist import publish_freed_time
 from tamnat.catalog.service import get_staff
 from tamnat.errors import ConflictError, ErrorCode
@@ -26,7 +26,7 @@ async def reschedule_by_customer(
 ) -> None:
     # A repeat succeeds even if the first request moved the booking to within REFUND_CUTOFF.
     is_repeat = body.start == booking.start and body.staff_id in (None, booking.staff_id)
-    if is_repeat and booking.status in NOT_ARRIVED:
+    if is_repeat and booking.status in BEFORE_CHECK_IN:
         return
 
     apply_action(booking, BookingAction.RESCHEDULE, transaction.now)

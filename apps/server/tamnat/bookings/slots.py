@@ -53,9 +53,7 @@ class SlotSearch:
 
     def is_staff_free(self, staff: StaffCalendar, start: datetime) -> bool:
         end = start + self.duration
-        return not staff.has_booking(start, end + self.buffer) and not staff.has_time_off(
-            start, end
-        )
+        return not (staff.has_booking(start, end + self.buffer) or staff.has_time_off(start, end))
 
     def list_free_staff_ids(self, business_date: date, start: datetime) -> list[UUID]:
         working_staff = self.list_working_staff(business_date)

@@ -49,7 +49,7 @@ def has_amount_due(booking: Booking, _now: datetime) -> bool:
     return booking.due_satang > 0
 
 
-NOT_ARRIVED = {Status.PENDING_DEPOSIT, Status.CONFIRMED}
+BEFORE_CHECK_IN = {Status.PENDING_DEPOSIT, Status.CONFIRMED}
 IN_QUEUE = {Status.WAITING, Status.CALLED}
 
 TRANSITIONS = {
@@ -57,8 +57,8 @@ TRANSITIONS = {
         {Status.PENDING_DEPOSIT}, Status.CONFIRMED, is_hold_valid
     ),
     BookingAction.PREPAY: Transition({Status.CONFIRMED}, None, has_amount_due),
-    BookingAction.RESCHEDULE: Transition(NOT_ARRIVED, None, is_refundable),
-    BookingAction.CANCEL: Transition({*NOT_ARRIVED, Status.WAITING}, Status.CANCELLED),
+    BookingAction.RESCHEDULE: Transition(BEFORE_CHECK_IN, None, is_refundable),
+    BookingAction.CANCEL: Transition({*BEFORE_CHECK_IN, Status.WAITING}, Status.CANCELLED),
     BookingAction.REVIEW: Transition({Status.COMPLETED}, None, is_unreviewed),
     BookingAction.CHECK_IN: Transition({Status.CONFIRMED}, Status.WAITING, has_business_date_begun),
     BookingAction.CALL: Transition({Status.WAITING}, Status.CALLED),
@@ -66,9 +66,9 @@ TRANSITIONS = {
     BookingAction.MARK_NO_SHOW: Transition(
         {Status.CONFIRMED, Status.CALLED}, Status.NO_SHOW, is_no_show_due
     ),
-    BookingAction.MOVE: Transition({*NOT_ARRIVED, *IN_QUEUE}, None),
+    BookingAction.MOVE: Transition({*BEFORE_CHECK_IN, *IN_QUEUE}, None),
     BookingAction.CANCEL_BY_STORE: Transition(
-        {*NOT_ARRIVED, *IN_QUEUE, Status.NO_SHOW}, Status.CANCELLED
+        {*BEFORE_CHECK_IN, *IN_QUEUE, Status.NO_SHOW}, Status.CANCELLED
     ),
 }
 

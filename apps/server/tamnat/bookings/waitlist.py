@@ -1,4 +1,4 @@
-"""Customers who want to be told when a full day has a free time."""
+"""Notifies waitlisted customers when a full date has a free slot."""
 
 from datetime import date, timedelta
 from typing import Any
@@ -85,6 +85,7 @@ async def list_entries(transaction: Transaction, customer_id: UUID) -> list[Wait
         .where(col(WaitlistEntry.customer_id) == customer_id)
         .order_by(col(WaitlistEntry.business_date), col(WaitlistEntry.id))
     )
+    rows = await transaction.session.exec(statement)
     return [
         WaitlistEntryRead(
             **dict(entry),
@@ -93,9 +94,7 @@ async def list_entries(transaction: Transaction, customer_id: UUID) -> list[Wait
             service_name=service_name,
             staff_name=staff_name,
         )
-        for entry, store, branch_name, service_name, staff_name in await transaction.session.exec(
-            statement
-        )
+        for entry, store, branch_name, service_name, staff_name in rows
     ]
 
 
@@ -110,8 +109,8 @@ async def publish_freed_time(
 
 async def check_entry(transaction: Transaction, entry: WaitlistEntry) -> None:
     branch, service = await load_branch_service(transaction, entry.branch_id, entry.service_id)
-    has_lapsed = entry.business_date < branch.calendar.get_business_date(transaction.now)
-    if has_lapsed or not (branch.active and service.active):
+    is_expired = entry.business_date < branch.calendar.get_business_date(transaction.now)
+    if is_expired or not (branch.active and service.active):
         await transaction.session.delete(entry)
         return
 

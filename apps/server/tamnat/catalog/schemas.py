@@ -45,7 +45,7 @@ class ServiceSetup(ServiceRead):
 class StaffWrite(ApiModel):
     name: Name
     photo_keys: PhotoKeys = []
-    service_ids: list[UUID] = Field(max_length=200)
+    service_ids: list[UUID] = Field(max_length=MAX_CATALOG_SIZE)
     working_weekdays: list[IsoWeekday] = Field(default=[1, 2, 3, 4, 5, 6, 7], max_length=7)
     active: bool = True
 

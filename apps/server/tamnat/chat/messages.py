@@ -91,8 +91,8 @@ async def send_message(transaction: Transaction, sender: User, body: MessageCrea
     repeat_query = MESSAGE_QUERY.where(
         Message.sender_id == sender.id, Message.request_id == body.request_id
     )
-    if earlier_row := (await transaction.session.exec(repeat_query)).first():
-        return build_message_read(transaction, *earlier_row)
+    if existing_row := (await transaction.session.exec(repeat_query)).first():
+        return build_message_read(transaction, *existing_row)
     await check_message_rate(transaction, sender.id)
 
     media = None

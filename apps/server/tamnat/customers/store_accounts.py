@@ -1,4 +1,4 @@
-"""A customer's view of the stores that they have dealt with."""
+"""A customer's wallet and membership at each store."""
 
 from datetime import datetime
 from typing import Any
@@ -76,7 +76,7 @@ async def list_accounts(
 
 
 async def get_account(transaction: Transaction, key: CustomerKey) -> StoreAccount:
-    """Returns an empty account for a store that the customer has not dealt with."""
+    """Returns an empty account if the user is not yet a customer of the store."""
     rows = await transaction.session.exec(
         ACCOUNT_QUERY.where(Store.id == key.store_id),
         params={"customer_id": key.customer_id, "now": transaction.now},

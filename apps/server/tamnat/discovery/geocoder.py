@@ -20,11 +20,11 @@ ADMINISTRATIVE_TERM_PATTERN = re.compile(
     r"|\b(?:district|province|amphoe|khet)\b"
 )
 
-BANGKOK = "กรุงเทพมหานคร"
+BANGKOK_PROVINCE = "กรุงเทพมหานคร"
 # Every other province's capital is เมือง followed by the province's name.
-CAPITAL_BY_PROVINCE = {BANGKOK: "ปทุมวัน", "พระนครศรีอยุธยา": "พระนครศรีอยุธยา"}
+CAPITAL_BY_PROVINCE = {BANGKOK_PROVINCE: "ปทุมวัน", "พระนครศรีอยุธยา": "พระนครศรีอยุธยา"}
 ALIASES_BY_PROVINCE = {
-    BANGKOK: ["กทม", "กรุงเทพ", "bkk"],
+    BANGKOK_PROVINCE: ["กทม", "กรุงเทพ", "bkk"],
     "พระนครศรีอยุธยา": ["อยุธยา", "ayutthaya"],
     "นครราชสีมา": ["โคราช", "korat"],
 }
@@ -76,7 +76,7 @@ def load_districts() -> list[District]:
     with DISTRICTS_PATH.open(encoding="utf-8") as file:
         districts = [parse_district(row) for row in csv.DictReader(file)]
     # Among equal matches, Bangkok's districts are suggested first.
-    return sorted(districts, key=lambda district: district.area.province != BANGKOK)
+    return sorted(districts, key=lambda district: district.area.province != BANGKOK_PROVINCE)
 
 
 DISTRICTS = load_districts()

@@ -50,8 +50,8 @@ async def redeem_reward(transaction: Transaction, key: CustomerKey, body: Vouche
     require_open_store(await get_store(transaction, key.store_id))
     membership = await lock_membership(transaction, key)
     repeat_query = select(Voucher).filter_by(**key._asdict(), request_id=body.request_id)
-    if earlier_voucher := (await transaction.session.exec(repeat_query)).first():
-        return earlier_voucher
+    if existing_voucher := (await transaction.session.exec(repeat_query)).first():
+        return existing_voucher
 
     reward = await lock_reward(transaction, key.store_id, body.reward_id)
     if not reward.active or reward.stock == 0:

@@ -29,7 +29,9 @@ async def list_vouchers(
     """Active vouchers are listed by earliest expiry, and the others by latest."""
     is_active = and_(col(Voucher.used_at).is_(None), Voucher.expires_at > transaction.now)
     statement = select(Voucher).filter_by(**key._asdict()).where(is_active == params.is_active)
-    order = Keyset([Voucher.expires_at, Voucher.id], INSTANT_KEY, not params.is_active)
+    order = Keyset(
+        [Voucher.expires_at, Voucher.id], INSTANT_KEY, is_descending=not params.is_active
+    )
     vouchers = await transaction.session.exec(order.select_page(statement, params))
     items = [build_voucher_read(voucher, transaction.now) for voucher in vouchers]
     return order.build_page(items, params)

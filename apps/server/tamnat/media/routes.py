@@ -9,7 +9,6 @@ from tamnat.accounts.dependencies import BearerToken
 from tamnat.accounts.models import User
 from tamnat.accounts.sessions import authenticate_token
 from tamnat.context import Context
-from tamnat.errors import NotFoundError
 from tamnat.media import links, service, uploads
 from tamnat.media.models import Media, MediaPurpose
 from tamnat.media.schemas import FileRead, MediaVariant, SignatureParams
@@ -63,9 +62,7 @@ async def download_media(
 ) -> FileResponse:
     """Only images that the server encoded are shown inline; any other upload is opaque bytes."""
     links.verify_signature(transaction, key, variant, params)
-    media = await transaction.session.get(Media, key)
-    if media is None:
-        raise NotFoundError("media", key)
+    media = await transaction.get_row(Media, key)
     is_encoded_by_server = media.is_image or media.purpose == MediaPurpose.DOWNLOAD
     return FileResponse(
         transaction.context.media_storage.get_path(service.get_storage_name(key, variant)),

@@ -61,7 +61,7 @@ async def save_media(
 async def attach_media(
     transaction: Transaction, key: UUID, *, uploader_id: UUID, purpose: MediaPurpose
 ) -> Media:
-    """Keeps an upload for good. A key is attached once, so its one owner may delete the file."""
+    """Clears an upload's expiry. `key` is attached only once, so no two rows share a file."""
     media = await transaction.session.get(Media, key, with_for_update=True)
     if (
         media is None

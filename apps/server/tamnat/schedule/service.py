@@ -59,8 +59,8 @@ async def create_operator_booking(
     _, branch, service = await lock_branch_with_service(
         transaction, access.branch.id, body.service_id
     )
-    if earlier_id := await find_booking_id_by_request(transaction, operator_id, body.request_id):
-        return earlier_id
+    if existing_id := await find_booking_id_by_request(transaction, operator_id, body.request_id):
+        return existing_id
     if body.customer_id is not None:
         key = CustomerKey(branch.store_id, body.customer_id)
         customer = await lock_customer(transaction, key)

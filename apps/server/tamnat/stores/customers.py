@@ -7,7 +7,6 @@ from fastapi import Depends
 from sqlalchemy import text
 
 from tamnat.accounts.dependencies import CurrentUser
-from tamnat.errors import NotFoundError
 from tamnat.stores.models import StoreCustomer
 from tamnat.transaction import Transaction
 
@@ -35,16 +34,13 @@ OwnCustomerKey = Annotated[CustomerKey, Depends(get_own_customer_key)]
 
 
 async def register_customer(transaction: Transaction, key: CustomerKey) -> None:
-    """Records a customer's own dealing with a store, and locks the relation's row."""
+    """Inserts the relation or updates its `last_active_at`, and locks its row."""
     await transaction.session.scalar(REGISTER_STATEMENT, {**key._asdict(), "now": transaction.now})
 
 
 async def get_customer(transaction: Transaction, key: CustomerKey) -> StoreCustomer:
-    """Raises `NotFoundError` for a user who has not dealt with the store, or has been deleted."""
-    customer = await transaction.session.get(StoreCustomer, key)
-    if customer is None:
-        raise NotFoundError("customer", key.customer_id)
-    return customer
+    """Raises `NotFoundError` for a user who is not a customer of the store, or was deleted."""
+    return await transaction.get_row(StoreCustomer, key)
 
 
 async def lock_customer(transaction: Transaction, key: CustomerKey) -> StoreCustomer:

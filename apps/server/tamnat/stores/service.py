@@ -6,7 +6,7 @@ from sqlmodel import col, select
 from tamnat.accounts.models import User
 from tamnat.accounts.service import require_complete_profile
 from tamnat.clock import to_bangkok_date
-from tamnat.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
+from tamnat.errors import ConflictError, ErrorCode, InvalidInputError
 from tamnat.media.service import replace_photos
 from tamnat.realtime import get_slots_room
 from tamnat.stores.categories import SEARCH_TERMS_BY_CATEGORY
@@ -23,17 +23,11 @@ CLOSED_DATE_RETENTION = timedelta(days=31)
 
 
 async def get_store(transaction: Transaction, store_id: UUID) -> Store:
-    store = await transaction.session.get(Store, store_id)
-    if store is None:
-        raise NotFoundError("store", store_id)
-    return store
+    return await transaction.get_row(Store, store_id)
 
 
 async def get_branch(transaction: Transaction, branch_id: UUID) -> Branch:
-    branch = await transaction.session.get(Branch, branch_id)
-    if branch is None:
-        raise NotFoundError("branch", branch_id)
-    return branch
+    return await transaction.get_row(Branch, branch_id)
 
 
 async def list_branches(transaction: Transaction, store_id: UUID) -> list[Branch]:
@@ -86,7 +80,7 @@ async def update_store(transaction: Transaction, operator: StaffRole, body: Stor
     )
     store.sqlmodel_update(dict(body))
     for branch in await list_branches(transaction, store.id):
-        index_branch(store, branch)
+        update_search_columns(store, branch)
     return store
 
 
@@ -94,7 +88,7 @@ async def create_branch(transaction: Transaction, store_id: UUID, body: BranchWr
     store = await lock_open_store(transaction, store_id)
     check_catalog_size("branches", len(await list_branches(transaction, store_id)))
     branch = Branch(**dict(body), store_id=store_id, created_at=transaction.now)
-    index_branch(store, branch)
+    update_search_columns(store, branch)
     await transaction.insert_row(branch)
     return branch
 
@@ -103,7 +97,7 @@ async def update_branch(transaction: Transaction, branch: Branch, body: BranchWr
     store = await lock_open_store(transaction, branch.store_id)
     await transaction.lock_row(Branch, branch.id)
     branch.sqlmodel_update(dict(body))
-    index_branch(store, branch)
+    update_search_columns(store, branch)
     emit_slots_update(transaction, branch.id)
 
 
@@ -122,7 +116,7 @@ async def update_closed_dates(
     return branch
 
 
-def index_branch(store: Store, branch: Branch) -> None:
+def update_search_columns(store: Store, branch: Branch) -> None:
     branch.unit_vector = calculate_unit_vector(lat=branch.lat, lng=branch.lng)
     branch.name_search_text = build_search_text(
         store.name, branch.name, branch.address, *SEARCH_TERMS_BY_CATEGORY[store.category]

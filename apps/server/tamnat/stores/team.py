@@ -13,7 +13,7 @@ from tamnat.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundE
 from tamnat.stores.access import find_operator
 from tamnat.stores.models import Invitation, Role, StaffRole, Store
 from tamnat.stores.schemas import InvitationRead, OperatedStore, OperatorRead, StoreEvent, TeamRead
-from tamnat.stores.service import check_catalog_size, lock_open_store
+from tamnat.stores.service import check_catalog_size, get_store, lock_open_store
 from tamnat.stores.views import build_store_summary
 from tamnat.transaction import Transaction
 
@@ -86,7 +86,7 @@ async def accept_invitation(transaction: Transaction, user: User, code: str) -> 
     )
     if invitation is None:
         raise InvalidInputError(ErrorCode.INVITATION_INVALID, "code is unknown, used or expired")
-    store = await transaction.session.get_one(Store, invitation.store_id)
+    store = await get_store(transaction, invitation.store_id)
     inserted_user_id = await transaction.session.scalar(
         insert(StaffRole)
         .values(store_id=store.id, user_id=user.id, role=Role.STAFF, created_at=transaction.now)

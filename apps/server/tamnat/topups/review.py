@@ -4,10 +4,10 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from tamnat.bookings import notifications as booking_notifications
 from tamnat.bookings.cancellation import expire_hold
 from tamnat.bookings.deadlines import is_hold_valid
 from tamnat.bookings.models import Booking, BookingStatus, CancellationCause
+from tamnat.bookings.notifications import notify_customer
 from tamnat.bookings.payments import confirm_hold
 from tamnat.errors import ConflictError, ErrorCode, NotFoundError
 from tamnat.notifications.models import NotificationKind
@@ -17,7 +17,12 @@ from tamnat.stores.models import StaffRole
 from tamnat.stores.schemas import StoreEvent
 from tamnat.transaction import Transaction
 from tamnat.wallet.models import Wallet, WalletEntry, WalletEntryStatus, WalletEntryType
-from tamnat.wallet.service import emit_wallet_update, lock_wallet, notify_customer, settle_entry
+from tamnat.wallet.service import (
+    emit_wallet_update,
+    lock_wallet,
+    notify_wallet_change,
+    settle_entry,
+)
 
 
 async def get_topup(transaction: Transaction, store_id: UUID, topup_id: int) -> WalletEntry:
@@ -55,7 +60,7 @@ async def reject_topup(
     await record_decision(transaction, operator, entry, WalletEntryStatus.REJECTED)
     entry.reject_reason = reason
     emit_wallet_update(transaction, wallet)
-    await notify_customer(transaction, wallet, "ร้านไม่อนุมัติสลิปเติมเงิน", f"เหตุผล: {reason}")
+    await notify_wallet_change(transaction, wallet, "ร้านไม่อนุมัติสลิปเติมเงิน", f"เหตุผล: {reason}")
 
 
 async def lock_topup(transaction: Transaction, entry: WalletEntry) -> Wallet:
@@ -108,6 +113,4 @@ async def offer_expired_hold(transaction: Transaction, booking: Booking | None) 
         and booking.start > transaction.now
     ):
         title = "เงินเข้ากระเป๋าแล้ว จองอีกครั้งได้เลย"
-        await booking_notifications.notify_customer(
-            transaction, booking, NotificationKind.BOOKING, title
-        )
+        await notify_customer(transaction, booking, NotificationKind.BOOKING, title)

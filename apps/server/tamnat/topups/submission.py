@@ -38,8 +38,8 @@ async def submit_topup(
     key = CustomerKey(store_id, customer.id)
     await register_customer(transaction, key)
     wallet = await lock_wallet(transaction, key)
-    if earlier_entry := await find_entry_by_request(transaction, wallet, body.request_id):
-        return earlier_entry
+    if existing_entry := await find_entry_by_request(transaction, wallet, body.request_id):
+        return existing_entry
     if not store.accepts_topups:
         raise ConflictError(
             ErrorCode.BANK_DETAILS_REQUIRED, f"store {store_id} has no bank details"

@@ -10,8 +10,8 @@ from tamnat.notifications.models import NotificationKind
 from tamnat.notifications.schemas import NotificationContent, NotificationSubject
 from tamnat.notifications.service import notify_users
 from tamnat.stores.customers import CustomerKey
-from tamnat.stores.models import Store
 from tamnat.stores.schemas import StoreEvent
+from tamnat.stores.service import get_store
 from tamnat.transaction import Transaction
 from tamnat.wallet.models import Wallet, WalletEntry, WalletEntryType
 
@@ -97,7 +97,7 @@ async def settle_entry(transaction: Transaction, wallet: Wallet, entry: WalletEn
         detail = (
             f"{sign}{format_baht(entry.amount_satang)} คงเหลือ {format_baht(wallet.balance_satang)}"
         )
-        await notify_customer(transaction, wallet, TITLE_BY_ENTRY_TYPE[entry.type], detail)
+        await notify_wallet_change(transaction, wallet, TITLE_BY_ENTRY_TYPE[entry.type], detail)
 
 
 def emit_wallet_update(transaction: Transaction, wallet: Wallet) -> None:
@@ -105,10 +105,10 @@ def emit_wallet_update(transaction: Transaction, wallet: Wallet) -> None:
     transaction.emit_to_users([wallet.customer_id], "wallet:update", event)
 
 
-async def notify_customer(
+async def notify_wallet_change(
     transaction: Transaction, wallet: Wallet, title: str, detail: str
 ) -> None:
-    store = await transaction.session.get_one(Store, wallet.store_id)
+    store = await get_store(transaction, wallet.store_id)
     content = NotificationContent(
         kind=NotificationKind.WALLET,
         title=title,
