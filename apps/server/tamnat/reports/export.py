@@ -57,7 +57,7 @@ ENTRY_TYPE_LABELS = {
     WalletEntryType.DEPOSIT: "มัดจำ",
     WalletEntryType.REFUND: "คืนเงินเข้ากระเป๋า",
     WalletEntryType.ADJUSTMENT: "ปรับยอด",
-    WalletEntryType.PAYOUT: "คืนเงินคงเหลือ",
+    WalletEntryType.PAYOUT: "โอนคืนลูกค้า",
 }
 ENTRY_STATUS_LABELS = {
     WalletEntryStatus.PENDING: "รอตรวจสลิป",

@@ -21,7 +21,7 @@ TITLE_BY_ENTRY_TYPE = {
     WalletEntryType.DEPOSIT: "จ่ายมัดจำแล้ว",
     WalletEntryType.REFUND: "ได้รับเงินคืนเข้ากระเป๋าเงิน",
     WalletEntryType.ADJUSTMENT: "ร้านปรับยอดเงินของคุณ",
-    WalletEntryType.PAYOUT: "ร้านคืนเงินคงเหลือให้คุณแล้ว",
+    WalletEntryType.PAYOUT: "ร้านโอนเงินคืนแล้ว",
 }
 
 
