@@ -7,8 +7,10 @@ from dev.context import create_dev_context
 from dev.database import create_temporary_database
 from dev.seed.__main__ import run_seed
 from dev.seed.city import is_database_seeded, seed_database
+from dev.seed.pictures.documents import render_slip
 from dev.stand_ins import ManualClock
 from tamnat.app import create_app
+from tamnat.topups.slip_reference import read_slip_reference
 from tests.helpers import ApiClient, parse_time
 
 SEED_TIME = parse_time("13:52")
@@ -121,6 +123,13 @@ async def test_first_pending_slip_has_unpaid_hold(seeded_owner_client, main_stor
     page = await seeded_owner_client.get_json(f"/stores/{main_store_id}/topups/pending")
 
     assert [slip["holdExpiresAt"] for slip in page["items"]] == ["2027-01-15T07:04:00Z", None, None]
+
+
+def test_rendered_slip_has_readable_bank_reference(tmp_path):
+    path = tmp_path / "slip.jpg"
+    path.write_bytes(render_slip(500, SEED_TIME, is_blurred=False))
+
+    assert read_slip_reference(path) == "000600000101030000216TEST202701151352"
 
 
 async def test_second_run_adds_no_branches(seeded_app, seeded_customer_client, capsys):

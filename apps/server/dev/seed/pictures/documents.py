@@ -1,5 +1,6 @@
 """A bank slip and a price list. They are in English, because Pillow's own font has no Thai."""
 
+from binascii import crc_hqx
 from datetime import datetime
 from io import BytesIO
 
@@ -30,6 +31,17 @@ def draw_document(title: str, heading: str, rows: dict[str, str], color: str) ->
     return image
 
 
+def encode_tags(values_by_tag: dict[str, str]) -> str:
+    return "".join(f"{tag}{len(value):02}{value}" for tag, value in values_by_tag.items())
+
+
+def build_slip_payload(reference: str) -> str:
+    """The QR payload of a Thai bank slip: API id, bank code and `reference`, country, and CRC."""
+    transfer = encode_tags({"00": "000001", "01": "000", "02": reference})
+    payload = encode_tags({"00": transfer, "51": "TH"}) + "9104"
+    return f"{payload}{crc_hqx(payload.encode(), 0xFFFF):04X}"
+
+
 def render_slip(amount_baht: int, transferred_at: datetime, *, is_blurred: bool) -> bytes:
     local_time = transferred_at.astimezone(BANGKOK)
     reference = f"TEST{local_time:%Y%m%d%H%M}"
@@ -44,8 +56,8 @@ def render_slip(amount_baht: int, transferred_at: datetime, *, is_blurred: bool)
     image = draw_document("Transfer successful", f"{amount_baht:,.2f} THB", rows, color)
     footer = "Sample Bank\nNot a real transfer"
     ImageDraw.Draw(image).text((40, 650), footer, color, font_size=28, spacing=12)
-    barcode = zxingcpp.create_barcode(reference, zxingcpp.BarcodeFormat.QRCode)
-    image.paste(Image.fromarray(barcode.to_image(scale=5)), (415, 612))
+    barcode = zxingcpp.create_barcode(build_slip_payload(reference), zxingcpp.BarcodeFormat.QRCode)
+    image.paste(Image.fromarray(barcode.to_image(scale=4)), (412, 612))
     return encode_jpeg(image.filter(ImageFilter.GaussianBlur(9)) if is_blurred else image)
 
 
