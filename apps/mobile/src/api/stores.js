@@ -1,6 +1,6 @@
 /** @import { Mutation, Query, Schemas } from './queries' */
 import { client } from './client';
-import { createQueryKey, useApiMutation, useApiQuery } from './queries';
+import { createQueryKey, invalidatePaths, useApiMutation, useApiQuery } from './queries';
 import { queryClient } from './queryClient';
 
 const UNFINISHED_STORE_PATH = '/me/unfinished-store';
@@ -40,17 +40,27 @@ function useSetupMutation(storeId, mutationFn, onSuccess) {
   return useApiMutation(mutationFn, stalePaths, { onSuccess });
 }
 
-/** Caches a saved row at once, so that the next screen never depends on the refetch. */
+/** Caches a saved change at once, so that a form opened before the refetch can't undo it. */
+function updateCachedSetup(storeId, getChanges) {
+  const queryKey = createQueryKey(getSetupPath(storeId));
+  queryClient.setQueryData(queryKey, (setup) => ({ ...setup, ...getChanges(setup) }));
+}
+
 function cacheSetupRow(storeId, listName, savedRow) {
-  queryClient.setQueryData(createQueryKey(getSetupPath(storeId)), (setup) => {
+  updateCachedSetup(storeId, (setup) => {
     const rows = setup[listName].map((row) => (row.id === savedRow.id ? savedRow : row));
-    return { ...setup, [listName]: rows.includes(savedRow) ? rows : [...rows, savedRow] };
+    return { [listName]: rows.includes(savedRow) ? rows : [...rows, savedRow] };
   });
 }
 
 /** @returns {Mutation<Schemas['StoreWrite'], Schemas['StoreRead']>} */
-export const useUpdateStoreMutation = (storeId) =>
-  useSetupMutation(storeId, (body) => client.put(`/stores/${storeId}`, body));
+export function useUpdateStoreMutation(storeId) {
+  return useSetupMutation(
+    storeId,
+    (body) => client.put(`/stores/${storeId}`, body),
+    (store) => updateCachedSetup(storeId, () => ({ store })),
+  );
+}
 
 /** @returns {Mutation<Schemas['BranchWrite'], Schemas['BranchRead']>} Creates one without `branchId`. */
 export function useSaveBranchMutation(storeId, branchId) {
@@ -79,7 +89,11 @@ export function useSaveServiceMutation(storeId, serviceId) {
   return useSetupMutation(
     storeId,
     (body) => (serviceId ? client.put(`${path}/${serviceId}`, body) : client.post(path, body)),
-    (service) => cacheSetupRow(storeId, 'services', service),
+    (service) => {
+      cacheSetupRow(storeId, 'services', service);
+      // The response does not include the staff whose `serviceIds` changed.
+      return invalidatePaths([getSetupPath(storeId)]);
+    },
   );
 }
 

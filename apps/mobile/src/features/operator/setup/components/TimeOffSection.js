@@ -26,7 +26,7 @@ function TimeOffRow({ branch, timeOff, name = 'ผู้ให้บริกา
         <RemoveButton
           label={`ลบวันลา ${name} ${period}`}
           title="ลบวันลานี้?"
-          message={`${name} จะกลับมารับจองในวันที่ ${period}`}
+          message={`${name} จะรับจองช่วงนี้ตามปกติ\n${period}`}
           confirmLabel="ลบวันลา"
           mutation={mutation}
           variables={timeOff}
