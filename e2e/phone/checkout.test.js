@@ -71,7 +71,7 @@ test('the wallet and a transfer pay what the deposit leaves due', async () => {
   });
 });
 
-test('an unticked wallet leaves the whole amount to the counter', async () => {
+test('an unchecked wallet option leaves the whole amount to the counter', async () => {
   const bookedShop = await createBookedShop(server, { balanceSatang: 30_000 });
   await openCheckout(bookedShop);
 
@@ -104,6 +104,19 @@ test('a raised price takes no more than the booked price from the wallet', async
     walletSatang: 50_000,
     counterSatang: 75_050,
   });
+});
+
+test('a changed price is still charged after the sheet was closed', async () => {
+  const bookedShop = await createBookedShop(server);
+  await openCheckout(bookedShop);
+  await changePrice('800', 'ทำสีเพิ่ม');
+  await screen.findByText('รับเงิน ฿800 โดย');
+  await pressButton('ปิด');
+
+  await pressButton('เสร็จสิ้นและคิดเงิน');
+  await pressButton('ยืนยันรับเงิน');
+
+  expect((await waitForReceipt(bookedShop)).counterSatang).toBe(80_000);
 });
 
 test('a price below the deposit returns the overpayment that the sheet states', async () => {

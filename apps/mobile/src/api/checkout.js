@@ -9,9 +9,12 @@ import { useApiMutation, useApiQuery } from './queries';
 
 const getQuotePath = (bookingId) => `/bookings/${bookingId}/checkout-quote`;
 
-/** @type {(bookingId: string, params: CheckoutParams) => Query<Schemas['CheckoutQuote']>} */
+/**
+ * Never served from the cache, since the balance may have changed since the sheet was last open.
+ * @type {(bookingId: string, params: CheckoutParams) => Query<Schemas['CheckoutQuote']>}
+ */
 export const useCheckoutQuoteQuery = (bookingId, params) =>
-  useApiQuery(getQuotePath(bookingId), { params, placeholderData: keepPreviousData });
+  useApiQuery(getQuotePath(bookingId), { params, placeholderData: keepPreviousData, gcTime: 0 });
 
 /**
  * Fails with the reason if a voucher code can't be applied to the booking. It changes nothing.

@@ -8,16 +8,20 @@ import { useWorkplace } from '../workplace/useWorkplace';
 /**
  * The period and branch of a report, which are the route's parameters: `period` (a key of `PERIODS`,
  * or "custom" with `firstDate` and `lastDate`) and `branchId` (undefined for every branch).
+ * Presets count from `today`, a business date, since sales after midnight belong to the day before.
  */
 export function useReportFilter() {
   const navigation = useNavigation();
   const { period = 'last7Days', firstDate, lastDate, branchId } = useRoute().params ?? {};
-  const { branches } = useWorkplace();
+  const { branch: workplaceBranch, branches } = useWorkplace();
+  const branch = branches.find(({ id }) => id === branchId);
+  const today = (branch ?? workplaceBranch)?.businessDate ?? getToday();
   const preset = PERIODS[period];
-  const range = preset?.getRange(getToday()) ?? { firstDate, lastDate };
-  const branchName = branches.find(({ id }) => id === branchId)?.name ?? 'ทุกสาขา';
+  const range = preset?.getRange(today) ?? { firstDate, lastDate };
+  const branchName = branch?.name ?? 'ทุกสาขา';
   return {
     period,
+    today,
     params: { ...range, branchId },
     label: joinParts(branches.length > 1 && branchName, preset?.label ?? formatDateRange(range)),
     setParams: navigation.setParams,

@@ -8,6 +8,7 @@ import { useCheckoutQuoteQuery } from '../../../../api/checkout';
 import { useOperatorBookingQuery } from '../../../../api/schedule';
 import { Button, Pill, QueryPlaceholder, Row, Sheet } from '../../../../components/ui';
 import { formatCustomerName, joinParts } from '../../../../lib/text';
+import { useDraft } from '../../../../state/drafts';
 import { LEVELS } from '../../../loyalty/levels';
 
 const DEFAULT_PAYMENT = { isWalletUsed: true, counterMethod: 'cash' };
@@ -24,26 +25,39 @@ function CustomerPill({ name, level }) {
 
 function Checkout({ booking, onCompleted }) {
   const [openEditor, setOpenEditor] = useState(null);
-  // Any of finalPriceSatang, priceReason and voucherCode.
-  const [adjustments, setAdjustments] = useState({});
+  // `{ finalPriceSatang, priceReason }`, stored so that closing the sheet can't undo an agreed price.
+  const [price, setPrice] = useDraft(`checkout:${booking.id}`, {});
+  const [voucherCode, setVoucherCode] = useState();
   const [payment, setPayment] = useState(DEFAULT_PAYMENT);
-  const { finalPriceSatang, voucherCode } = adjustments;
+  const { finalPriceSatang } = price;
   const quoteQuery = useCheckoutQuoteQuery(booking.id, { finalPriceSatang, voucherCode });
+  const adjustments = { ...price, voucherCode };
+  const closeEditor = () => setOpenEditor(null);
 
-  function applyAdjustments(changes) {
-    setAdjustments({ ...adjustments, ...changes });
-    setOpenEditor(null);
+  function handlePriceSubmit(newPrice) {
+    setPrice(newPrice);
+    closeEditor();
+  }
+
+  function handleVoucherSubmit(code) {
+    setVoucherCode(code);
+    closeEditor();
+  }
+
+  function handleCompleted() {
+    onCompleted();
+    setPrice(undefined);
   }
 
   if (openEditor) {
     return (
       <>
         {openEditor === 'price' ? (
-          <PriceForm booking={booking} adjustments={adjustments} onSubmit={applyAdjustments} />
+          <PriceForm booking={booking} price={price} onSubmit={handlePriceSubmit} />
         ) : (
-          <VoucherForm bookingId={booking.id} onSubmit={applyAdjustments} />
+          <VoucherForm bookingId={booking.id} onSubmit={handleVoucherSubmit} />
         )}
-        <Button variant="text" label="กลับไปหน้าคิดเงิน" onPress={() => setOpenEditor(null)} />
+        <Button variant="text" label="กลับไปหน้าคิดเงิน" onPress={closeEditor} />
       </>
     );
   }
@@ -59,7 +73,7 @@ function Checkout({ booking, onCompleted }) {
         adjustments={adjustments}
         onEditPrice={() => setOpenEditor('price')}
         onAddVoucher={() => setOpenEditor('voucher')}
-        onRemoveVoucher={() => applyAdjustments({ voucherCode: undefined })}
+        onRemoveVoucher={() => setVoucherCode(undefined)}
       />
       <PaymentForm
         booking={booking}
@@ -67,7 +81,7 @@ function Checkout({ booking, onCompleted }) {
         adjustments={adjustments}
         value={payment}
         onChange={setPayment}
-        onCompleted={onCompleted}
+        onCompleted={handleCompleted}
       />
     </>
   );

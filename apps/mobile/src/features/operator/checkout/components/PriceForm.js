@@ -14,10 +14,10 @@ function createPriceSchema(bookedPriceSatang) {
     });
 }
 
-export function PriceForm({ booking, adjustments, onSubmit }) {
+export function PriceForm({ booking, price, onSubmit }) {
   const form = useZodForm(createPriceSchema(booking.priceSatang), {
-    finalPriceSatang: formatAmount(adjustments.finalPriceSatang ?? booking.priceSatang),
-    priceReason: adjustments.priceReason ?? '',
+    finalPriceSatang: formatAmount(price.finalPriceSatang ?? booking.priceSatang),
+    priceReason: price.priceReason ?? '',
   });
   return (
     <>
@@ -40,7 +40,7 @@ export function PriceForm({ booking, adjustments, onSubmit }) {
       <Button
         variant="primary"
         label="ใช้ราคานี้"
-        onPress={form.handleSubmit((price) => onSubmit(price))}
+        onPress={form.handleSubmit((values) => onSubmit(values))}
       />
     </>
   );

@@ -5,7 +5,7 @@ import { VoucherCodeEntry } from '../../loyalty/components/VoucherCodeEntry';
 export function VoucherForm({ bookingId, onSubmit }) {
   const mutation = useValidateVoucherMutation(bookingId);
   const validateCode = (voucherCode) =>
-    mutation.mutate(voucherCode, { onSuccess: () => onSubmit({ voucherCode }) });
+    mutation.mutate(voucherCode, { onSuccess: () => onSubmit(voucherCode) });
   return (
     <>
       <VoucherCodeEntry isLoading={mutation.isPending} onSubmit={validateCode} />

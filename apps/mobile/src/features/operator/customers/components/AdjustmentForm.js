@@ -58,7 +58,7 @@ export function AdjustmentForm({
           valueColor={newAmount < 0 ? 'error' : 'heading'}
         />
       </Card>
-      <Card gap="md">
+      <Card gap="lg">
         <SegmentedControl options={SIGN_OPTIONS} value={sign} onChange={handleSignChange} />
         <TextField control={form.control} name="amount" {...amountFieldProps} />
         <TextField

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ListRow, Pill, Text } from '../../../../components/ui';
 import { formatDateTime } from '../../../../lib/dates';
 import { joinParts } from '../../../../lib/text';
-import { STATUS_PILLS } from '../../../booking/statuses';
+import { OPERATOR_STATUS_PILLS } from '../../schedule/entryText';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 export function CustomerBookingRow({ entry }) {
@@ -14,7 +14,7 @@ export function CustomerBookingRow({ entry }) {
     <ListRow
       title={entry.serviceName}
       subtitle={formatDateTime(entry.start)}
-      trailing={<Pill {...STATUS_PILLS[entry.status]} />}
+      trailing={<Pill {...OPERATOR_STATUS_PILLS[entry.status]} />}
       hasChevron={false}
       onPress={() => navigation.navigate('OperatorBooking', { bookingId: entry.id })}
     >

@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { CustomerIdentity } from './CustomerIdentity';
-import { Button, Card, Divider, Pill, Row, Stack, Text, TextLink } from '../../../../components/ui';
+import { Card, Divider, Pill, Row, Stack, Text, TextLink } from '../../../../components/ui';
 import { dialPhone } from '../../../../lib/externalLinks';
 import { formatSatang } from '../../../../lib/money';
 import { formatNumber } from '../../../../lib/numbers';
 import { LEVELS } from '../../../loyalty/levels';
+import { RowButton } from '../../workplace/components/RowButton';
 
-function Figure({ label, value, color }) {
+function Statistic({ label, value, color }) {
   return (
     <Stack
       accessible
       role="summary"
       aria-label={`${label} ${value}`}
       align="center"
-      style={styles.cell}
+      style={styles.statistic}
     >
       <Text variant="section" color={color}>
         {value}
@@ -53,30 +54,20 @@ export function CustomerSummary({ storeId, customer }) {
         </CustomerIdentity>
         <Divider />
         <Row wrap>
-          <Figure label="ใช้บริการ" value={formatNumber(visitCount)} />
-          <Figure
+          <Statistic label="ใช้บริการ" value={formatNumber(visitCount)} />
+          <Statistic
             label="ไม่มาตามนัด"
             value={formatNumber(noShowCount)}
             color={noShowCount > 0 ? 'error' : 'heading'}
           />
-          <Figure label="แต้ม" value={formatNumber(membership.points)} />
-          <Figure label="กระเป๋า" value={formatSatang(balanceSatang)} />
+          <Statistic label="แต้ม" value={formatNumber(membership.points)} />
+          <Statistic label="กระเป๋า" value={formatSatang(balanceSatang)} />
         </Row>
         <Row wrap>
-          <Button
-            isCompact
-            variant="outline"
-            icon="phone-outline"
-            label="โทร"
-            style={styles.cell}
-            onPress={() => dialPhone(phone)}
-          />
-          <Button
-            isCompact
-            variant="outline"
+          <RowButton icon="phone-outline" label="โทร" onPress={() => dialPhone(phone)} />
+          <RowButton
             icon="chat-outline"
             label="แชท"
-            style={styles.cell}
             onPress={() => navigation.navigate('ChatThread', { storeId, customerId })}
           />
         </Row>
@@ -87,5 +78,5 @@ export function CustomerSummary({ storeId, customer }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1 },
+  statistic: { flexGrow: 1 },
 });

@@ -7,11 +7,6 @@ export function PayoutDialog({ payout, mutation, onClose }) {
   const submitForm = useSubmitAndGoBack(mutation, 'บันทึกการโอนเงินคืนแล้ว');
   const withheldSatang = payout.expectedBalanceSatang - payout.transferredSatang;
 
-  function handleClose() {
-    mutation.reset();
-    onClose();
-  }
-
   return (
     <ConfirmDialog
       title="โอนเงินให้ลูกค้าแล้ว?"
@@ -20,7 +15,7 @@ export function PayoutDialog({ payout, mutation, onClose }) {
       cancelLabel="กลับไปแก้ไข"
       mutation={mutation}
       onConfirm={() => submitForm(payout)}
-      onClose={handleClose}
+      onClose={onClose}
     >
       <Stack gap="xs">
         <SummaryRow label="หักจากกระเป๋า" value={formatSatang(payout.expectedBalanceSatang)} />

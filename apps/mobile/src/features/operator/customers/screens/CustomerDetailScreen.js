@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { invalidateCustomer, useCustomerHistoryQuery } from '../../../../api/customers';
 import {
@@ -14,6 +13,7 @@ import {
 } from '../../../../components/ui';
 import { PointsEntryRow } from '../../../loyalty/components/PointsEntryRow';
 import { WalletEntryRow } from '../../../wallet/components/WalletEntryRow';
+import { RowButton } from '../../workplace/components/RowButton';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { CustomerBookingRow } from '../components/CustomerBookingRow';
 import { CustomerScreen } from '../components/CustomerScreen';
@@ -72,12 +72,9 @@ function CustomerDetail({ storeId, customer }) {
       {actions.length > 0 && (
         <Row wrap>
           {actions.map(({ label, routeName }) => (
-            <Button
+            <RowButton
               key={routeName}
-              isCompact
-              variant="outline"
               label={label}
-              style={styles.action}
               onPress={() => navigation.navigate(routeName, { customerId })}
             />
           ))}
@@ -109,7 +106,3 @@ function CustomerDetail({ storeId, customer }) {
 export const CustomerDetailScreen = () => (
   <CustomerScreen title="ข้อมูลลูกค้า" Content={CustomerDetail} />
 );
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

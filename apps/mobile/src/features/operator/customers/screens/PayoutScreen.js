@@ -47,6 +47,11 @@ function PayoutForm({ storeId, customer }) {
   });
   const form = useZodForm(schema, { transferredSatang: formatAmount(balanceSatang), note: '' });
 
+  function handleSubmit(values) {
+    mutation.reset();
+    setPayout({ ...values, requestId, expectedBalanceSatang: balanceSatang });
+  }
+
   if (balanceSatang === 0) {
     return (
       <ScrollBody>
@@ -60,14 +65,7 @@ function PayoutForm({ storeId, customer }) {
     );
   }
   return (
-    <FormBody
-      form={form}
-      mutation={mutation}
-      submitLabel="บันทึกการโอนคืน"
-      onSubmit={(values) =>
-        setPayout({ ...values, requestId, expectedBalanceSatang: balanceSatang })
-      }
-    >
+    <FormBody form={form} mutation={mutation} submitLabel="บันทึกการโอนคืน" onSubmit={handleSubmit}>
       <Notice>โอนเงินให้ลูกค้าผ่านแอปธนาคารของคุณก่อน แล้วจึงบันทึกที่นี่</Notice>
       <Card>
         <CustomerIdentity customer={customer} />
@@ -75,7 +73,7 @@ function PayoutForm({ storeId, customer }) {
         <SummaryRow isTotal label="เงินในกระเป๋า" value={formatSatang(balanceSatang)} />
         <SummaryRow label="โบนัสที่ร้านเคยให้" value={formatSatang(grantedBonusSatang)} />
       </Card>
-      <Card gap="md">
+      <Card gap="lg">
         <TextField
           control={form.control}
           name="transferredSatang"
@@ -101,7 +99,8 @@ function PayoutForm({ storeId, customer }) {
           hint="ลูกค้าจะเห็นหมายเหตุนี้"
         />
       </Card>
-      {payout && (
+      {/* A refusal returns to the form, which shows the error beside the current balance. */}
+      {payout && !mutation.isError && (
         <PayoutDialog payout={payout} mutation={mutation} onClose={() => setPayout(null)} />
       )}
     </FormBody>

@@ -60,7 +60,7 @@ export function ShopLinkScreen() {
             <Text variant="strong">ลิงก์สำหรับจอง</Text>
             <CopyLink name="ลิงก์" text={url} />
           </Row>
-          <Text selectable variant="caption" color="primary">
+          <Text selectable variant="caption" color="primary" numberOfLines={1}>
             {url}
           </Text>
           <Text variant="caption">วางไว้ใน LINE หรือเพจของร้าน ให้ลูกค้าจองเองได้ทุกเวลา</Text>

@@ -6,7 +6,6 @@ import { useOverviewQuery } from '../../../../api/reports';
 import {
   IconButton,
   QuerySection,
-  Row,
   Screen,
   ScrollBody,
   Skeleton,
@@ -14,7 +13,6 @@ import {
   Text,
   TextLink,
 } from '../../../../components/ui';
-import { NotificationBell } from '../../../notifications/components/NotificationBell';
 import { OverviewCards } from '../../reports/components/OverviewCards';
 import { ReportFilterSheet } from '../../reports/components/ReportFilterSheet';
 import { useReportFilter } from '../../reports/useReportFilter';
@@ -23,14 +21,16 @@ import { useWorkplace } from '../../workplace/useWorkplace';
 import { Shortcuts } from '../components/Shortcuts';
 import { StoreMenu } from '../components/StoreMenu';
 
-function SalesOverview({ storeId, params }) {
-  const query = useOverviewQuery(storeId, params);
+function SalesOverview({ storeId, filter }) {
+  const query = useOverviewQuery(storeId, filter.params);
   if (query.isLoading) {
     // About as tall as the cards, so that the shortcuts below them don't move under a finger.
     return <Skeleton cardCount={3} />;
   }
   return (
-    <QuerySection query={query}>{(overview) => <OverviewCards overview={overview} />}</QuerySection>
+    <QuerySection query={query}>
+      {(overview) => <OverviewCards overview={overview} today={filter.today} />}
+    </QuerySection>
   );
 }
 
@@ -42,19 +42,16 @@ export function StoreScreen() {
   // Staff are never deleted, so a store without any has never had a booking.
   const hasOverview = isOwner && staff.length > 0;
 
-  const actions = (
-    <Row gap="xs">
-      <IconButton
-        tone="primary"
-        icon="qrcode-scan"
-        label="สแกนคูปอง"
-        onPress={() => navigation.navigate('VoucherScan')}
-      />
-      <NotificationBell />
-    </Row>
+  const scanButton = (
+    <IconButton
+      tone="primary"
+      icon="qrcode-scan"
+      label="สแกนคูปอง"
+      onPress={() => navigation.navigate('VoucherScan')}
+    />
   );
   const header = (
-    <TabHeader title={store.name} actions={actions}>
+    <TabHeader title={store.name} actions={scanButton}>
       {hasOverview ? (
         <TextLink
           label={filter.label}
@@ -70,7 +67,7 @@ export function StoreScreen() {
     <Screen header={header}>
       <ScrollBody onRefresh={() => invalidatePaths([`/stores/${storeId}`])}>
         <SetupChecklist />
-        {hasOverview && <SalesOverview storeId={storeId} params={filter.params} />}
+        {hasOverview && <SalesOverview storeId={storeId} filter={filter} />}
         <Shortcuts reportParams={{ period: filter.period, ...filter.params }} />
         <StoreMenu />
       </ScrollBody>

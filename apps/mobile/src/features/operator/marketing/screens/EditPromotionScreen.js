@@ -44,7 +44,7 @@ function PromotionForm({ storeId, promotion }) {
       submitLabel={promotion ? 'บันทึก' : 'เผยแพร่โปรโมชัน'}
       onSubmit={submitForm}
     >
-      <Card gap="md">
+      <Card gap="lg">
         <TextField
           control={form.control}
           name="title"

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { usePromotionsQuery } from '../../../../api/promotions';
-import { Button, EmptyState, Footer, QueryList, Screen } from '../../../../components/ui';
+import { Screen } from '../../../../components/ui';
+import { EditableList } from '../../workplace/components/EditableList';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { FollowerNotice } from '../components/FollowerNotice';
 import { PromotionCard } from '../components/PromotionCard';
@@ -13,25 +14,18 @@ export function PromotionsScreen() {
   const query = usePromotionsQuery(storeId);
   return (
     <Screen title="โปรโมชัน" updatedAt={query.dataUpdatedAt}>
-      <QueryList
+      <EditableList
         query={{ ...query, data: query.data && sortPromotionsByStatus(query.data) }}
         header={<FollowerNotice storeId={storeId} />}
         renderItem={(promotion) => <PromotionCard promotion={promotion} />}
-        emptyState={
-          <EmptyState
-            icon="bullhorn-outline"
-            title="ยังไม่มีโปรโมชัน"
-            message="ร้านที่มีโปรโมชันจะมีป้ายเด่นในหน้าค้นหา"
-          />
-        }
+        emptyStateProps={{
+          icon: 'bullhorn-outline',
+          title: 'ยังไม่มีโปรโมชัน',
+          message: 'ร้านที่มีโปรโมชันจะมีป้ายเด่นในหน้าค้นหา',
+        }}
+        addLabel="สร้างโปรโมชัน"
+        onAddPress={() => navigation.navigate('EditPromotion')}
       />
-      <Footer>
-        <Button
-          icon="plus"
-          label="สร้างโปรโมชัน"
-          onPress={() => navigation.navigate('EditPromotion')}
-        />
-      </Footer>
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ function EmptyQueue({ hasFinishedEntries }) {
       <Button
         variant="outline"
         icon="share-variant-outline"
-        label="แชร์ลิงก์จองของร้าน"
+        label="แชร์ลิงก์ร้าน"
         onPress={() => navigation.navigate('ShopLink')}
       />
     </EmptyState>

@@ -18,15 +18,18 @@ function CountCard({ label, count, children }) {
   );
 }
 
-export function OverviewCards({ overview }) {
+export function OverviewCards({ overview, today }) {
   const { completedCount, noShowCount, bookingCount } = overview.totals;
-  const completedChange = completedCount - overview.previousTotals.completedCount;
   return (
     <>
-      <SalesCard overview={overview} />
+      <SalesCard overview={overview} today={today} />
       <Row gap="md" align="stretch">
         <CountCard label="นัดที่เสร็จสิ้น" count={completedCount}>
-          <ChangePill change={completedChange} label={formatNumber(Math.abs(completedChange))} />
+          <ChangePill
+            value={completedCount}
+            previousValue={overview.previousTotals.completedCount}
+            formatChange={formatNumber}
+          />
         </CountCard>
         <CountCard label="ไม่มาตามนัด" count={noShowCount}>
           {noShowCount > 0 && (

@@ -4,15 +4,14 @@ import { ChangePill } from './ChangePill';
 import { SalesChart } from './SalesChart';
 import { Card, Row, Sheet, Stack, SummaryRow, Text, TextLink } from '../../../../components/ui';
 import { formatSatang } from '../../../../lib/money';
-import { formatPercentage } from '../percentages';
+import { formatSalesChange } from '../percentages';
 import { buildSalesSeries } from '../salesSeries';
 
-export function SalesCard({ overview }) {
+export function SalesCard({ overview, today }) {
   const [isTableOpen, setIsTableOpen] = useState(false);
   const series = buildSalesSeries(overview);
   const formattedSales = formatSatang(overview.totals.salesSatang);
   const previousSatang = overview.previousTotals.salesSatang;
-  const changeSatang = overview.totals.salesSatang - previousSatang;
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -20,14 +19,13 @@ export function SalesCard({ overview }) {
           <Text variant="caption">ยอดขาย</Text>
           <Text variant="title">{formattedSales}</Text>
         </Stack>
-        {previousSatang > 0 && (
-          <ChangePill
-            change={changeSatang}
-            label={formatPercentage(Math.abs(changeSatang), previousSatang)}
-          />
-        )}
+        <ChangePill
+          value={overview.totals.salesSatang}
+          previousValue={previousSatang}
+          formatChange={(changeSatang) => formatSalesChange(changeSatang, previousSatang)}
+        />
       </Row>
-      <SalesChart series={series} />
+      <SalesChart series={series} today={today} />
       <Row wrap justify="space-between">
         <Text variant="caption">ช่วงก่อนหน้า {formatSatang(previousSatang)}</Text>
         <TextLink icon="table" label="ดูตาราง" onPress={() => setIsTableOpen(true)} />

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, Row, Stack, Text } from '../../../../components/ui';
-import { getToday } from '../../../../lib/dates';
+import { Row, Stack, Text } from '../../../../components/ui';
 import { formatSatang } from '../../../../lib/money';
 import { joinParts } from '../../../../lib/text';
 import { colors, radii, sizes } from '../../../../theme';
@@ -10,7 +9,7 @@ import { calculatePercentage } from '../percentages';
 const PLOT_HEIGHT = 96;
 const EMPTY_BAR_HEIGHT = 3;
 
-function Bar({ bar, peakSatang }) {
+function Bar({ bar, peakSatang, isCurrent }) {
   const height = `${calculatePercentage(bar.salesSatang, peakSatang)}%`;
   return (
     <Stack grow align="center" gap="xs">
@@ -19,7 +18,7 @@ function Bar({ bar, peakSatang }) {
           style={[
             styles.bar,
             bar.salesSatang === 0 && styles.emptyBar,
-            bar.lastDate === getToday() && styles.currentBar,
+            isCurrent && styles.currentBar,
             { height },
           ]}
         />
@@ -35,8 +34,8 @@ function Bar({ bar, peakSatang }) {
   );
 }
 
-/** `series` comes from `buildSalesSeries`. */
-export function SalesChart({ series: { title, bars } }) {
+/** `series` comes from `buildSalesSeries`. The bar that ends `today` is highlighted. */
+export function SalesChart({ series: { title, bars }, today }) {
   const peakSatang = Math.max(...bars.map(({ salesSatang }) => salesSatang));
   const peakBar = bars.find(({ salesSatang }) => salesSatang === peakSatang);
   const summary =
@@ -44,16 +43,16 @@ export function SalesChart({ series: { title, bars } }) {
       ? joinParts(`สูงสุด ${formatSatang(peakSatang)}`, peakBar.label)
       : 'ยังไม่มียอดขายในช่วงนี้';
   return (
-    <Stack accessible role="img" aria-label={`กราฟ${title} ${summary}`} gap="xs">
-      <Row>
-        <Text variant="caption">{summary}</Text>
-        <Stack grow>
-          <Divider />
-        </Stack>
-      </Row>
+    <Stack accessible role="img" aria-label={`กราฟ${title} ${summary}`} gap="md">
+      <Text variant="caption">{summary}</Text>
       <Row gap="none" align="flex-start">
         {bars.map((bar) => (
-          <Bar key={bar.firstDate} bar={bar} peakSatang={peakSatang} />
+          <Bar
+            key={bar.firstDate}
+            bar={bar}
+            peakSatang={peakSatang}
+            isCurrent={bar.lastDate === today}
+          />
         ))}
       </Row>
     </Stack>

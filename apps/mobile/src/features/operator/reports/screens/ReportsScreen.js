@@ -17,7 +17,7 @@ export function ReportsScreen() {
   const filter = useReportFilter();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const query = useOverviewQuery(storeId, filter.params);
-  const exporting = useOpenFileMutation(() => createReportExport(storeId, filter.params));
+  const exportMutation = useOpenFileMutation(() => createReportExport(storeId, filter.params));
   return (
     <Screen title="รายงาน" updatedAt={query.dataUpdatedAt}>
       <ScrollBody onRefresh={() => invalidateReports(storeId)}>
@@ -25,7 +25,7 @@ export function ReportsScreen() {
         <QuerySection query={query}>
           {(overview) => (
             <>
-              <OverviewCards overview={overview} />
+              <OverviewCards overview={overview} today={filter.today} />
               <SalesBreakdown storeId={storeId} params={filter.params} />
               <BookingTotals totals={overview.totals} />
               <WalletStatement storeId={storeId} params={filter.params} />
@@ -38,8 +38,8 @@ export function ReportsScreen() {
           needsNetwork
           icon="file-excel-outline"
           label="ส่งออกเป็นไฟล์ Excel"
-          isLoading={exporting.isPending}
-          onPress={exporting.mutate}
+          isLoading={exportMutation.isPending}
+          onPress={exportMutation.mutate}
         />
       </Footer>
       {isFilterOpen && <ReportFilterSheet filter={filter} onClose={() => setIsFilterOpen(false)} />}

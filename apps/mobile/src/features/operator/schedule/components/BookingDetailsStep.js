@@ -2,7 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { CustomerFields } from './CustomerFields';
 import { FormBody, SelectField } from '../../../../components/form';
-import { SegmentedControl, Text } from '../../../../components/ui';
+import { Card, SegmentedControl, Text } from '../../../../components/ui';
 import { joinParts } from '../../../../lib/text';
 import { ANY_STAFF_LABEL, describeService } from '../../../booking/shopSelection';
 import { useWorkplace } from '../../workplace/useWorkplace';
@@ -31,27 +31,31 @@ export function BookingDetailsStep({ form, mutation, onSubmit }) {
       <Text variant="caption" align="center">
         {joinParts(workplace.branch.name, isWalkIn ? 'ได้เวลาว่างที่เร็วที่สุด' : 'ไม่เก็บมัดจำ')}
       </Text>
-      <CustomerFields form={form} />
-      <SelectField
-        control={control}
-        name="serviceId"
-        label="บริการ"
-        placeholder="เลือกบริการ"
-        options={services.map((service) => ({
-          value: service.id,
-          label: service.name,
-          detail: describeService(service),
-        }))}
-      />
-      <SelectField
-        control={control}
-        name="staffId"
-        label="ผู้ให้บริการ"
-        options={[
-          { value: null, label: ANY_STAFF_LABEL },
-          ...staffList.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-      />
+      <Card gap="lg">
+        <CustomerFields form={form} />
+      </Card>
+      <Card gap="lg">
+        <SelectField
+          control={control}
+          name="serviceId"
+          label="บริการ"
+          placeholder="เลือกบริการ"
+          options={services.map((service) => ({
+            value: service.id,
+            label: service.name,
+            detail: describeService(service),
+          }))}
+        />
+        <SelectField
+          control={control}
+          name="staffId"
+          label="ผู้ให้บริการ"
+          options={[
+            { value: null, label: ANY_STAFF_LABEL },
+            ...staffList.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      </Card>
     </FormBody>
   );
 }

@@ -45,7 +45,7 @@ export function BookingMenu({ entry, onOpen, onNavigate }) {
       {customerId && (
         <MenuRow
           icon="card-account-details-outline"
-          title="ประวัติลูกค้า"
+          title="ข้อมูลลูกค้า"
           onPress={() => openScreen('CustomerDetail', { customerId })}
         />
       )}

@@ -11,7 +11,7 @@ const CANCELLATION_TITLES = {
 function CustomerNote({ storeId, customerId }) {
   const note = useCustomerQuery(storeId, customerId).data?.note;
   return note ? (
-    <Notice icon="note-text-outline" title="บันทึกของร้าน">
+    <Notice icon="note-text-outline" title="โน้ตของร้าน">
       {note}
     </Notice>
   ) : null;

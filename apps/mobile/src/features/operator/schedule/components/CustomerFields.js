@@ -1,11 +1,13 @@
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { useCustomerQuery, useCustomersQuery } from '../../../../api/customers';
 import { Field, PhoneField, TextField } from '../../../../components/form';
-import { Avatar, ListCard, ListRow, QuerySection, Text, TextLink } from '../../../../components/ui';
+import { Avatar, ListRow, QuerySection, RowGroup, Text, TextLink } from '../../../../components/ui';
 import { formatPhone } from '../../../../lib/phone';
 import { formatCustomerName, joinParts } from '../../../../lib/text';
 import { useDebouncedValue } from '../../../../lib/useDebouncedValue';
+import { colors, radii, spacing } from '../../../../theme';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 const MAX_MATCH_COUNT = 4;
@@ -17,7 +19,7 @@ function CustomerRow({ customer: { name, phone, noShowCount }, ...props }) {
   return (
     <ListRow
       title={formatCustomerName(name)}
-      subtitle={joinParts(formatPhone(phone), noShowCount > 0 && `เคยไม่มา ${noShowCount} ครั้ง`)}
+      subtitle={joinParts(formatPhone(phone), noShowCount > 0 && `ไม่มาตามนัด ${noShowCount} ครั้ง`)}
       leading={<Avatar name={name} />}
       hasChevron={false}
       {...props}
@@ -30,20 +32,22 @@ function CustomerMatches({ text, onSelect }) {
   const matches = query.data?.slice(0, MAX_MATCH_COUNT) ?? [];
   return (
     matches.length > 0 && (
-      <ListCard>
-        {matches.map((customer) => (
-          <CustomerRow
-            key={customer.customerId}
-            customer={customer}
-            trailing={
-              <Text variant="label" color="primary">
-                เลือก
-              </Text>
-            }
-            onPress={() => onSelect(customer.customerId)}
-          />
-        ))}
-      </ListCard>
+      <View style={styles.matches}>
+        <RowGroup>
+          {matches.map((customer) => (
+            <CustomerRow
+              key={customer.customerId}
+              customer={customer}
+              trailing={
+                <Text variant="label" color="primary">
+                  เลือก
+                </Text>
+              }
+              onPress={() => onSelect(customer.customerId)}
+            />
+          ))}
+        </RowGroup>
+      </View>
     )
   );
 }
@@ -54,12 +58,10 @@ function SelectedCustomer({ customerId, onClear }) {
     <Field label="ลูกค้า">
       <QuerySection query={query}>
         {(customer) => (
-          <ListCard>
-            <CustomerRow
-              customer={customer}
-              trailing={<TextLink label="เปลี่ยน" onPress={onClear} />}
-            />
-          </ListCard>
+          <CustomerRow
+            customer={customer}
+            trailing={<TextLink label="เปลี่ยน" onPress={onClear} />}
+          />
         )}
       </QuerySection>
     </Field>
@@ -102,3 +104,11 @@ export function CustomerFields({ form: { control, setValue, resetField } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  matches: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import { useBookingActionMutation } from '../../../../api/bookings';
-import { Button, Row } from '../../../../components/ui';
+import { Row } from '../../../../components/ui';
 import { playSuccessHaptic } from '../../../../lib/haptics';
 import { formatCustomerName } from '../../../../lib/text';
 import { showErrorToast, showToast } from '../../../../state/toast';
+import { RowButton } from '../../workplace/components/RowButton';
 
 const QUEUE_ACTIONS = ['check_in', 'call', 'complete', 'mark_no_show', 'pay_deposit'];
 
 export const hasQueueButtons = ({ actions }) =>
   actions.some((action) => QUEUE_ACTIONS.includes(action));
-
-/** A button that shares the width of a wrapping `Row`. */
-export function RowButton(props) {
-  return <Button isCompact needsNetwork style={styles.button} {...props} />;
-}
 
 /** Applies `action` without confirmation. `describeResult` receives the updated booking. */
 function TransitionButton({ entry, action, describeResult, ...buttonProps }) {
@@ -30,6 +25,7 @@ function TransitionButton({ entry, action, describeResult, ...buttonProps }) {
   const applyAction = () => mutation.mutateAsync().then(handleSuccess, showErrorToast);
   return (
     <RowButton
+      needsNetwork
       isLoading={mutation.isPending || mutation.isSuccess}
       onPress={applyAction}
       {...buttonProps}
@@ -50,7 +46,7 @@ export function QueueButtons({ entry, hasEntryAhead, onOpen }) {
     <Row wrap>
       {actions.includes('pay_deposit') && (
         <RowButton
-          variant="outline"
+          needsNetwork
           label="ดูสลิปที่รอตรวจ"
           onPress={() => navigation.navigate('OperatorTabs', { screen: 'Slips' }, { pop: true })}
         />
@@ -59,7 +55,6 @@ export function QueueButtons({ entry, hasEntryAhead, onOpen }) {
         <TransitionButton
           entry={entry}
           action="check_in"
-          variant="outline"
           label="เช็กอิน"
           describeResult={({ queueNo }) => `${customerName} ได้คิวที่ ${queueNo}`}
         />
@@ -76,18 +71,20 @@ export function QueueButtons({ entry, hasEntryAhead, onOpen }) {
       )}
       {actions.includes('complete') && !actions.includes('call') && (
         <RowButton
+          needsNetwork
           variant={isCalled ? 'primary' : 'outline'}
           label="เสร็จสิ้นและคิดเงิน"
           onPress={() => onOpen('checkout')}
         />
       )}
       {actions.includes('mark_no_show') && !isCalled && (
-        <RowButton variant="dangerOutline" label="ไม่มาตามนัด" onPress={() => onOpen('noShow')} />
+        <RowButton
+          needsNetwork
+          variant="dangerOutline"
+          label="ไม่มาตามนัด"
+          onPress={() => onOpen('noShow')}
+        />
       )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

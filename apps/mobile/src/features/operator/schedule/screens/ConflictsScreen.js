@@ -2,10 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useConflictsQuery } from '../../../../api/schedule';
-import { EmptyState, Notice, QueryList, Row, Screen } from '../../../../components/ui';
+import {
+  EmptyState,
+  Notice,
+  QueryList,
+  Row,
+  Screen,
+  SectionHeader,
+} from '../../../../components/ui';
+import { RowButton } from '../../workplace/components/RowButton';
+import { useWorkplace } from '../../workplace/useWorkplace';
 import { BookingOverlay } from '../components/BookingOverlay';
 import { EntryCard } from '../components/EntryCard';
-import { RowButton } from '../components/QueueButtons';
 
 function ConflictCard({ entry, onOpen }) {
   const navigation = useNavigation();
@@ -13,18 +21,25 @@ function ConflictCard({ entry, onOpen }) {
     <EntryCard hasDate entry={entry} onOpen={onOpen}>
       <Row wrap>
         <RowButton
-          variant="outline"
+          needsNetwork
           label="เลื่อนนัด"
           onPress={() => navigation.navigate('MoveBooking', { bookingId: entry.id })}
         />
-        <RowButton variant="dangerOutline" label="ยกเลิกนัด" onPress={() => onOpen('cancel')} />
+        <RowButton
+          needsNetwork
+          variant="dangerOutline"
+          label="ยกเลิกนัด"
+          onPress={() => onOpen('cancel')}
+        />
       </Row>
     </EntryCard>
   );
 }
 
 export function ConflictsScreen({ navigation, route }) {
-  const query = useConflictsQuery(route.params.branchId);
+  const { branchId } = route.params;
+  const branch = useWorkplace().branches.find(({ id }) => id === branchId);
+  const query = useConflictsQuery(branchId);
   const [overlay, setOverlay] = useState(null);
   return (
     <Screen title="นัดที่ได้รับผลกระทบ" updatedAt={query.dataUpdatedAt}>
@@ -32,9 +47,12 @@ export function ConflictsScreen({ navigation, route }) {
         query={query}
         header={
           query.data?.length > 0 && (
-            <Notice tone="warning" title="ลูกค้ายังเห็นนัดตามเดิม">
-              นัดเหล่านี้ตรงกับเวลาที่ร้านปิดหรือผู้ให้บริการไม่ว่าง กรุณาเลื่อนหรือยกเลิกทีละนัด
-            </Notice>
+            <>
+              <Notice tone="warning" title="ลูกค้ายังเห็นนัดตามเดิม">
+                นัดเหล่านี้ตรงกับเวลาที่ร้านปิดหรือผู้ให้บริการไม่ว่าง กรุณาเลื่อนหรือยกเลิก
+              </Notice>
+              <SectionHeader title={branch?.name} />
+            </>
           )
         }
         renderItem={(entry) => (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useQueueQuery } from '../../../../api/queue';
 import { useScheduleQuery } from '../../../../api/schedule';
 import {
   EmptyState,
@@ -47,8 +46,7 @@ function GridPlaceholder({ query, onNextDayPress }) {
 
 function BranchSchedule({ branch }) {
   const navigation = useNavigation();
-  // The queue is polled, so its business date advances on a phone that stays open overnight.
-  const today = useQueueQuery(branch.id).data?.businessDate ?? branch.businessDate;
+  const today = branch.businessDate;
   const [otherDate, setOtherDate] = useState(null);
   const date = otherDate ?? today;
   const query = useScheduleQuery(branch.id, date);

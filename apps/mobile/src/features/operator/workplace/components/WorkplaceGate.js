@@ -11,6 +11,9 @@ import { useOperatorSelectionStore } from '../../../../state/operatorSelection';
 import { useModeSwitch } from '../../../auth/useModeSwitch';
 import { WorkplaceContext } from '../useWorkplace';
 
+// Polling advances `businessDate` overnight, and brings the changes made on other devices.
+const SETUP_REFETCH_INTERVAL_MS = 60_000;
+
 function GateScreen({ children }) {
   const { enterCustomerMode } = useModeSwitch();
   return (
@@ -30,7 +33,7 @@ const renderPlaceholder = (query) => (
 );
 
 function WorkplaceProvider({ storeId, children }) {
-  const query = useStoreSetupQuery(storeId);
+  const query = useStoreSetupQuery(storeId, { refetchInterval: SETUP_REFETCH_INTERVAL_MS });
   const branchId = useOperatorSelectionStore((state) => state.branchId);
   const setup = query.data;
   if (!setup) {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createShop, createUser, creditWallet } from '../support/factories';
+import { buildHours, createShop, createUser, creditWallet } from '../support/factories';
 import { pressButton, pressRadio, pressTab } from './support/actions';
 import { server, setTime } from './support/app';
 import { createSale, openShortcut, openStoreTab, selectDateRange } from './support/storeTab';
@@ -35,6 +35,21 @@ test('returning to the Store tab shows a sale made meanwhile', async () => {
   await pressTab('ร้าน');
 
   expect(await screen.findByLabelText('ยอดขาย ฿1,000')).toBeOnTheScreen();
+});
+
+test("after midnight, today's report covers the business date in progress", async () => {
+  const overnightShop = await createShop(server, {
+    branch: { hours: buildHours('10:00', '02:00') },
+  });
+  await createSale(overnightShop, customer, '2027-01-16');
+  await setTime(parseTime('01:00', '2027-01-17'));
+  await openShortcut(overnightShop.owner, 'รายงาน');
+
+  await pressButton('7 วันล่าสุด');
+  await pressRadio('วันนี้');
+
+  await screen.findByLabelText('รายงานของ วันนี้');
+  expect(await screen.findByLabelText('ยอดขาย ฿500')).toBeOnTheScreen();
 });
 
 test('a custom range includes its first and last dates only', async () => {

@@ -42,7 +42,7 @@ test('search finds a customer by a phone number in Thai digits', async () => {
   expect(screen.getByText('คุณแพร')).toBeOnTheScreen();
 });
 
-test("staff see a customer's figures but not their wallet history", async () => {
+test("staff see a customer's statistics but not their wallet history", async () => {
   await createSale(shop, customer);
 
   await openCustomer(await createStaffOperator(shop));
@@ -128,6 +128,19 @@ test('a payout is refused if the balance changes during its confirmation', async
 
   expect(await screen.findByText(/ยอดเงินเพิ่งเปลี่ยนไป/)).toBeOnTheScreen();
   expect((await customer.get(`/me/stores/${shop.store.id}/account`)).balanceSatang).toBe(125_000);
+});
+
+test('a refused payout succeeds when it is confirmed for the new balance', async () => {
+  await enterPayout('1,050');
+  await creditWallet(shop, customer, 20_000);
+  await pressButton('ยืนยันว่าโอนแล้ว');
+  await screen.findByText('฿1,250');
+
+  await fillField('ยอดที่โอนคืนจริง', '1,250');
+  await pressButton('บันทึกการโอนคืน');
+  await pressButton('ยืนยันว่าโอนแล้ว');
+
+  expect(await screen.findByLabelText('กระเป๋า ฿0')).toBeOnTheScreen();
 });
 
 test('a customer deletes their account after a payout', async () => {
