@@ -1,7 +1,10 @@
 /** @import { Mutation, Query, Schemas } from './queries' */
 import { client } from './client';
 import { useApiMutation, useApiQuery } from './queries';
-import { setUser } from '../state/session';
+import { updateUser } from '../state/session';
+
+// Short, because signing out waits for it on a connection that carries no data.
+const REVOCATION_TIMEOUT_MS = 3000;
 
 /** @returns {Mutation<Schemas['EmailCodeCreate']>} */
 export const useSendEmailCodeMutation = () =>
@@ -16,14 +19,14 @@ export const startLineAuthorization = (body) => client.post('/auth/line/authoriz
 /** @returns {Promise<Schemas['SessionRead']>} */
 export const createLineSession = (credentials) => client.post('/auth/line/sessions', credentials);
 
-export const revokeSession = () => client.delete('/auth/session');
+export const revokeSession = () => client.delete('/auth/session', { timeout: REVOCATION_TIMEOUT_MS });
 
 /** @returns {Query<Schemas['UserRead']>} */
 export const useProfileQuery = () => useApiQuery('/me');
 
 /** @returns {Mutation<Schemas['ProfileWrite'], Schemas['UserRead']>} */
 export function useUpdateProfileMutation() {
-  return useApiMutation((body) => client.put('/me', body), [], { onSuccess: setUser });
+  return useApiMutation((body) => client.put('/me', body), [], { onSuccess: updateUser });
 }
 
 export const DELETION_BLOCKERS_PATH = '/me/deletion/blockers';

@@ -1,7 +1,8 @@
 import { startSocketServer } from '@tamnat/dev/standIns/socketServer';
+import { focusManager } from '@tanstack/react-query';
 import { configure, renderHook, waitFor } from '@testing-library/react-native';
 
-import { closeSocket, emitWithAck, openSocket, subscribeToEvent } from './socket';
+import { closeSocket, emitWithAck, isSocketConnected, openSocket, subscribeToEvent } from './socket';
 import { useQueryInvalidation } from './useQueryInvalidation';
 import { createQueryKey } from '../api/queries';
 import { queryClient } from '../api/queryClient';
@@ -22,13 +23,20 @@ let serverSocket;
 const listInvalidatedPaths = () =>
   CACHED_PATHS.filter((path) => queryClient.getQueryState(createQueryKey(path)).isInvalidated);
 
+const waitForEvent = (event) => new Promise((resolve) => subscribeToEvent(event, resolve));
+
+function returnToForeground() {
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+}
+
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
   server = await startSocketServer();
   server.io.on('connection', (socket) => (serverSocket = socket));
   openSocket({ url: server.url, token: 'token-1' });
-  await new Promise((resolve) => subscribeToEvent('connect', resolve));
+  await waitForEvent('connect');
   CACHED_PATHS.forEach((path) => queryClient.setQueryData(createQueryKey(path), {}));
   renderHook(() => useQueryInvalidation('user-1'));
 });
@@ -67,6 +75,24 @@ test('a dropped connection is reopened, and then everything is refetched', async
   serverSocket.conn.close();
 
   await waitFor(() => expect(listInvalidatedPaths()).toEqual(CACHED_PATHS));
+});
+
+test('returning to the foreground reconnects without waiting for the backoff', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  serverSocket.disconnect();
+  await waitForEvent('refused');
+  // Discards the pending reconnection timer.
+  jest.useRealTimers();
+
+  returnToForeground();
+
+  await waitFor(() => expect(isSocketConnected()).toBe(true));
+});
+
+test('returning to the foreground keeps a live connection', () => {
+  returnToForeground();
+
+  expect(isSocketConnected()).toBe(true);
 });
 
 test("an acknowledged error rejects with the server's code", async () => {

@@ -1,4 +1,5 @@
 /** The one socket of the signed-in user. Listeners outlive its connections and sessions. */
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
 import { AppError } from '../lib/errors';
@@ -50,13 +51,17 @@ export function closeSocket() {
 }
 
 /** Replaces a connection that may be dead, without waiting for its timeout or backoff. */
-export function reconnectSocket() {
+function reconnectSocket() {
   if (socket) {
     openSocket({ url: socketUrl, token: socket.auth.token });
   }
 }
 
 export const isSocketConnected = () => socket?.connected === true;
+
+onlineManager.subscribe((isOnline) => isOnline && reconnectSocket());
+// The system closes a suspended app's connections, and pauses its backoff timer.
+focusManager.subscribe((isFocused) => isFocused && !isSocketConnected() && reconnectSocket());
 
 /**
  * @param {string} event A server event, "connect" (also on each reconnection) or "refused".

@@ -1,7 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useEffect } from 'react';
-
-import { reconnectSocket } from './socket';
 import { useSocketEvent } from './useSocketEvent';
 import { invalidateAvailability } from '../api/availability';
 import { listBookingPaths } from '../api/bookings';
@@ -14,7 +10,6 @@ function invalidateStoreAccount(storeId, resources) {
 
 /** Refetches what each socket event changed, and everything after a gap in the connection. */
 export function useQueryInvalidation(userId) {
-  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && reconnectSocket()), []);
   useSocketEvent('connect', () => invalidateQueries({}));
   // If the session was revoked, this request gets a 401, which signs the user out.
   useSocketEvent('refused', () =>

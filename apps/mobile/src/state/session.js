@@ -12,4 +12,11 @@ export const useIsSignedIn = () => useSessionStore((state) => state.user !== nul
 
 export const setUser = (user) => useSessionStore.setState({ user });
 
+/** Ignores a response that arrives after its `user` has signed out. */
+export function updateUser(user) {
+  if (useSessionStore.getState().user?.id === user.id) {
+    setUser(user);
+  }
+}
+
 export const skipSignIn = () => useSessionStore.setState({ hasSkippedSignIn: true });

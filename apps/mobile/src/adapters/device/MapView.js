@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -10,9 +10,13 @@ const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 export function MapView({ center: { lat, lng }, markers, onMarkerPress, onPress }) {
   const mapRef = useRef(null);
+  // The native map drops a camera change that arrives before it is ready.
+  const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    mapRef.current.animateCamera({ center: toCoordinate({ lat, lng }) });
-  }, [lat, lng]);
+    if (isReady) {
+      mapRef.current.animateCamera({ center: toCoordinate({ lat, lng }) });
+    }
+  }, [isReady, lat, lng]);
 
   const handlePress = ({ nativeEvent: { coordinate } }) =>
     onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
@@ -24,6 +28,7 @@ export function MapView({ center: { lat, lng }, markers, onMarkerPress, onPress 
       style={StyleSheet.absoluteFill}
       initialRegion={{ ...toCoordinate({ lat, lng }), ...INITIAL_SPAN }}
       toolbarEnabled={false}
+      onMapReady={() => setIsReady(true)}
       onPress={handlePress}
       onPoiClick={handlePress}
     >

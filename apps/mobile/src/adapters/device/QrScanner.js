@@ -1,11 +1,15 @@
+import { focusManager } from '@tanstack/react-query';
 import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useEffect } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
 import { Notice } from '../../components/ui';
 import { radii } from '../../theme';
 
 export function QrScanner({ onScan }) {
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  // The user may return from granting it in the system's settings.
+  useEffect(() => focusManager.subscribe(() => refreshPermission()), [refreshPermission]);
   if (permission === null) {
     return null;
   }

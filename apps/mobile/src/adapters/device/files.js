@@ -1,9 +1,20 @@
-import { File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as MediaLibrary from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { AppError } from '../../lib/errors';
+
+const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
+// Where the Expo modules copy what the user picks.
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
+function createDownloadFile(fileName) {
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
 
 export const files = {
   uploadFile({ url, headers, file, onProgress }) {
@@ -20,8 +31,10 @@ export const files = {
   },
 
   async openFile({ url, fileName, mime }) {
-    const destination = new File(Paths.cache, fileName);
-    await File.downloadFileAsync(url, destination, { idempotent: true });
+    const destination = createDownloadFile(fileName);
+    await File.downloadFileAsync(url, destination, { idempotent: true }).catch((error) => {
+      throw new AppError({ code: 'network_unavailable', message: error.message });
+    });
     await shareAsync(destination.uri, { mimeType: mime, dialogTitle: fileName });
   },
 
@@ -31,11 +44,21 @@ export const files = {
     if (!granted) {
       throw new AppError({ code: 'photos_denied', message: 'photo permission was denied' });
     }
-    const file = new File(Paths.cache, fileName);
+    const file = createDownloadFile(fileName);
     file.write(base64, { encoding: 'base64' });
     await MediaLibrary.Asset.create(file.uri);
     return true;
   },
 
   shareLink: ({ title, url }) => Share.share({ title, message: `${title}\n${url}` }),
+
+  async clearCache() {
+    for (const name of [DOWNLOAD_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) {
+        directory.delete();
+      }
+    }
+    await Image.clearDiskCache();
+  },
 };
