@@ -4,6 +4,7 @@ import { buildHours, createBooking, createShop, createUser } from '../support/fa
 import { parseTime } from '../support/server';
 import { pressButton, pressRadio } from './support/actions';
 import { launchApp, server, setTime } from './support/app';
+import { waitForSocket } from './support/push';
 
 async function openTimeGrid(shop) {
   const customer = await createUser(server);
@@ -11,6 +12,11 @@ async function openTimeGrid(shop) {
   await pressButton('จอง ตัดผม');
   await pressButton('ช่างฝน');
   return customer;
+}
+
+function deactivateService({ owner, store, service: { id, name, priceBaht, durationMin } }) {
+  const body = { name, priceBaht, durationMin, active: false };
+  return owner.put(`/stores/${store.id}/services/${id}`, body);
 }
 
 async function confirmTime(time) {
@@ -88,4 +94,18 @@ test('a phone in Los Angeles shows Bangkok date and time', async () => {
 
   expect(await screen.findByText('06:30 น.')).toBeOnTheScreen();
   expect(screen.getByText('ศุกร์ 15 ม.ค. 2570')).toBeOnTheScreen();
+});
+
+test('a service that is deactivated during the summary is shown as unavailable', async () => {
+  const shop = await createShop(server);
+  await openTimeGrid(shop);
+  await pressRadio('14:00');
+  await pressButton('ถัดไป');
+  await screen.findByText('จ่ายที่ร้าน');
+  await waitForSocket();
+  await deactivateService(shop);
+
+  await pressButton('ยืนยันการจอง');
+
+  expect(await screen.findByText('รายการที่เลือกปิดรับจองแล้ว')).toBeOnTheScreen();
 });

@@ -1,8 +1,10 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createShop, createUser } from '../support/factories';
+import { parseTime } from '../support/server';
 import { fillField, pressButton, pressRadio, pressTab } from './support/actions';
-import { launchApp, server } from './support/app';
+import { launchApp, server, setTime } from './support/app';
 import { device } from './support/device';
 
 const SALON_NAME = 'ใบเตย แฮร์สตูดิโอ';
@@ -31,6 +33,18 @@ test('shops are listed nearest first', async () => {
   await screen.findByText(/650 ม\./);
 
   expect(listShopNames()).toEqual([SALON_NAME, NAIL_SHOP_NAME]);
+});
+
+test('returning to the foreground sorts shops from the new position', async () => {
+  launchApp({ user: customer });
+  await screen.findByText(/650 ม\./);
+  focusManager.setFocused(false);
+  device.position = { latitude: 13.73, longitude: 100.525 };
+  await setTime(parseTime('09:30'));
+
+  focusManager.setFocused(true);
+
+  await waitFor(() => expect(listShopNames()).toEqual([NAIL_SHOP_NAME, SALON_NAME]));
 });
 
 test('a search finds part of a Thai name', async () => {

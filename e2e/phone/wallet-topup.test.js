@@ -1,4 +1,3 @@
-import { client } from '@tamnat/mobile/src/api/client';
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
@@ -7,6 +6,7 @@ import { createTopup } from '../support/walletFactories';
 import { fillField, pressButton, pressRadio } from './support/actions';
 import { launchApp, quitApp, server } from './support/app';
 import { createPickedImage, device } from './support/device';
+import { dropNextPostResponse } from './support/droppedResponse';
 import { networkLink } from './support/networkLink';
 
 let shop;
@@ -22,6 +22,11 @@ beforeEach(async () => {
 const openWallet = () => launchApp({ user: customer, path: `/wallets/${shop.store.id}` });
 
 const openTopup = () => launchApp({ user: customer, path: `/wallets/${shop.store.id}/topup` });
+
+async function openUnpaidHold() {
+  const booking = await createBooking(customer, shop);
+  launchApp({ user: customer, path: `/bookings/${booking.id}` });
+}
 
 async function pickSlip(source = 'เลือกจากคลังรูป') {
   await pressButton('เลือกรูปหรือถ่ายสลิป');
@@ -131,10 +136,7 @@ test('resending after a lost response and a restart creates one top-up', async (
   await pressRadio('฿500');
   await pickSlip();
   await screen.findByText('แนบสลิปแล้ว');
-  jest.spyOn(client, 'post').mockImplementationOnce(async (url, body) => {
-    await customer.post(url, body);
-    throw new Error(`the response to ${url} was lost`);
-  });
+  dropNextPostResponse(customer);
   await pressButton('ส่งสลิป ฿500');
   await screen.findByText(/กรุณาลองอีกครั้ง/);
   await quitApp();
@@ -158,8 +160,7 @@ test('a slip that is already pending is refused', async () => {
 });
 
 test('an approved top-up of the shortfall confirms an unpaid hold', async () => {
-  const booking = await createBooking(customer, shop);
-  launchApp({ user: customer, path: `/bookings/${booking.id}` });
+  await openUnpaidHold();
   await pressButton('เติมเงินเพื่อจ่ายมัดจำ');
   await pickSlip();
   await pressButton('ส่งสลิป ฿150');
@@ -169,4 +170,26 @@ test('an approved top-up of the shortfall confirms an unpaid hold', async () => 
   await approvePendingTopup();
 
   expect(await screen.findByRole('status', { name: 'ยืนยันแล้ว' })).toBeOnTheScreen();
+});
+
+test('a hold asks for what a pending slip leaves uncovered', async () => {
+  await createTopup(server, customer, shop, { amountBaht: 100 });
+  await openUnpaidHold();
+  await screen.findByText('รอตรวจสลิป');
+
+  await pressButton('เติมเงินเพื่อจ่ายมัดจำ');
+
+  expect(await screen.findByText('มัดจำยังขาดอีก ฿50')).toBeOnTheScreen();
+});
+
+test("a hold's default amount survives a restart with its slip", async () => {
+  await openUnpaidHold();
+  await pressButton('เติมเงินเพื่อจ่ายมัดจำ');
+  await pickSlip();
+  await screen.findByText('แนบสลิปแล้ว');
+
+  await quitApp();
+  openTopup();
+
+  expect(await screen.findByRole('button', { name: 'ส่งสลิป ฿150' })).toBeEnabled();
 });

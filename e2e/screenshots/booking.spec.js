@@ -1,5 +1,12 @@
-import { captureScreen, tapButton, waitForText } from './capture';
-import { buildHours, createBooking, createShop, createUser } from '../support/factories';
+import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
+import {
+  buildHours,
+  createBooking,
+  createShop,
+  createUser,
+  savePaymentSettings,
+} from '../support/factories';
+import { closeDate } from '../support/frontDesk';
 import { parseTime } from '../support/server';
 
 const getStepPath = ({ store, branch, service, services }, step) =>
@@ -10,13 +17,12 @@ async function selectFreeTime(page) {
   await tapButton(page, '17:00', 'radio');
 }
 
-async function findBooking({ customer }, predicate) {
-  const upcoming = await customer.get('/me/bookings');
-  const past = await customer.get('/me/bookings?isUpcoming=false');
-  return [...upcoming.items, ...past.items].find(predicate);
+/** Returns a shop whose only slot on `date` is booked. */
+async function createFullShop(server, date) {
+  const shop = await createShop(server, { branch: { hours: buildHours('10:00', '11:00') } });
+  await createBooking(await createUser(server), shop, { start: parseTime('10:00', date) });
+  return shop;
 }
-
-const isConfirmedWithDeposit = (booking) => booking.status === 'confirmed' && booking.isDepositPaid;
 
 captureScreen('book-service', async ({ page, openApp, seed }) => {
   await openApp(getStepPath(seed, 'service'), 'customer');
@@ -42,10 +48,49 @@ captureScreen('book-time-taken', async ({ page, openApp, server }) => {
 });
 
 captureScreen('book-time-full', async ({ page, openApp, server }) => {
-  const shop = await createShop(server, { branch: { hours: buildHours('10:00', '11:00') } });
-  await createBooking(await createUser(server), shop, { start: parseTime('10:00', '2027-01-16') });
+  const shop = await createFullShop(server, '2027-01-16');
   await openApp(`${getStepPath(shop, 'time')}&date=2027-01-16`, 'customer');
   await waitForText(page, 'แจ้งเมื่อมีเวลาว่าง');
+});
+
+captureScreen('book-time-waitlisted', async ({ page, openApp, server }) => {
+  const shop = await createFullShop(server, '2027-01-16');
+  await openApp(`${getStepPath(shop, 'time')}&date=2027-01-16`, 'customer');
+  await tapButton(page, 'แจ้งเมื่อมีเวลาว่าง');
+  await waitForText(page, 'ไม่ต้องแจ้งแล้ว');
+});
+
+captureScreen('bookings-waitlist', async ({ page, openApp, server, seed }) => {
+  const date = '2027-01-16';
+  const { branch, service } = await createFullShop(server, date);
+  await seed.customer.post('/me/waitlist', { branchId: branch.id, serviceId: service.id, date });
+  await openApp('/bookings', 'customer');
+  await waitForText(page, 'เลิกรอ');
+});
+
+captureScreen('book-time-closed', async ({ page, openApp, server }) => {
+  const shop = await createShop(server);
+  await closeDate(shop, '2027-02-02');
+  await openApp(`${getStepPath(shop, 'time')}&date=2027-02-02`, 'customer');
+  await waitForText(page, 'วันที่เลือกไม่เปิดรับจอง');
+});
+
+captureScreen('book-time-overnight', async ({ page, openApp, server }) => {
+  const shop = await createShop(server, { branch: { hours: buildHours('22:00', '02:00') } });
+  await openApp(getStepPath(shop, 'time'), 'customer');
+  await tapButton(page, '00:30', 'radio');
+});
+
+captureScreen('book-time-loading', async ({ page, openApp, seed }) => {
+  await stallRequests(page, '**/availability/days*');
+  await openApp(getStepPath(seed, 'time'), 'customer');
+  await waitForText(page, 'กรุณาเลือกเวลา');
+});
+
+captureScreen('book-time-error', async ({ page, openApp, seed }) => {
+  await failRequests(page, '**/availability/slots*');
+  await openApp(getStepPath(seed, 'time'), 'customer');
+  await waitForText(page, 'โหลดข้อมูลไม่สำเร็จ');
 });
 
 captureScreen('book-summary', async ({ page, openApp, seed }) => {
@@ -64,59 +109,28 @@ captureScreen('book-summary-low-balance', async ({ page, openApp, server, seed }
   await waitForText(page, 'ขาดอีก');
 });
 
-captureScreen('bookings-upcoming', async ({ page, openApp }) => {
-  await openApp('/bookings', 'customer');
-  await waitForText(page, 'ยืนยันแล้ว');
-});
-
-captureScreen('bookings-past', async ({ page, openApp }) => {
-  await openApp('/bookings', 'customer');
-  await tapButton(page, 'ที่ผ่านมา', 'tab');
-  await waitForText(page, 'เสร็จสิ้น');
-});
-
-captureScreen('bookings-empty', async ({ page, openApp }) => {
-  await openApp('/bookings', 'owner');
-  await waitForText(page, 'ยังไม่มีนัดที่จะมาถึง');
-});
-
-for (const status of ['confirmed', 'waiting', 'completed', 'cancelled']) {
-  captureScreen(`booking-${status}`, async ({ page, openApp, seed }) => {
-    const booking = await findBooking(seed, (candidate) => candidate.status === status);
-    await openApp(`/bookings/${booking.id}`, 'customer');
-    await waitForText(page, 'แชทกับร้าน');
-  });
-}
-
-captureScreen('booking-called', async ({ page, openApp, seed }) => {
-  const booking = await findBooking(seed, ({ status }) => status === 'waiting');
-  await seed.owner.post(`/bookings/${booking.id}/call`);
-  await openApp(`/bookings/${booking.id}`, 'customer');
-  await waitForText(page, 'เชิญเข้ารับบริการ');
-});
-
-captureScreen('booking-hold', async ({ page, openApp, server, seed }) => {
-  const customer = await createUser(server);
-  const shop = { branch: seed.branch, service: seed.services[0] };
-  const booking = await createBooking(customer, shop, { start: parseTime('17:00', '2027-01-19') });
-  await openApp(`/bookings/${booking.id}`, customer.login);
-  await waitForText(page, 'เติมเงินเพื่อจ่ายมัดจำ');
-});
-
-captureScreen('booking-cancel-dialog', async ({ page, openApp, seed }) => {
-  await openApp(`/bookings/${(await findBooking(seed, isConfirmedWithDeposit)).id}`, 'customer');
-  await tapButton(page, 'ยกเลิกการจอง');
-});
-
-captureScreen('booking-prepay-dialog', async ({ page, openApp, seed }) => {
-  await openApp(`/bookings/${(await findBooking(seed, isConfirmedWithDeposit)).id}`, 'customer');
-  await tapButton(page, 'จ่ายล่วงหน้า');
-});
-
-captureScreen('booking-reschedule', async ({ page, openApp, seed }) => {
-  await openApp(
-    `/bookings/${(await findBooking(seed, isConfirmedWithDeposit)).id}/reschedule`,
-    'customer',
-  );
+captureScreen('book-summary-voucher-sheet', async ({ page, openApp, seed }) => {
+  await openApp(getStepPath(seed, 'time'), 'customer');
   await selectFreeTime(page);
+  await tapButton(page, 'ถัดไป');
+  await tapButton(page, 'ใช้คูปองส่วนลด');
+  await waitForText(page, 'ไม่ใช้คูปอง');
+});
+
+captureScreen('book-summary-unpaid-hold', async ({ page, openApp, server }) => {
+  const shop = await createShop(server);
+  const customer = await createUser(server);
+  await savePaymentSettings(shop, { depositBaht: 100 });
+  await createBooking(customer, shop, { start: parseTime('16:00') });
+  await openApp(getStepPath(shop, 'time'), customer.login);
+  await selectFreeTime(page);
+  await tapButton(page, 'ถัดไป');
+  await tapButton(page, 'จองไว้ก่อน');
+  await waitForText(page, 'ดูการจองของฉัน');
+});
+
+captureScreen('book-unavailable', async ({ page, openApp, server, seed }) => {
+  const { service: otherStoreService } = await createShop(server);
+  await openApp(getStepPath({ ...seed, service: otherStoreService }, 'time'), 'customer');
+  await waitForText(page, 'รายการที่เลือกปิดรับจองแล้ว');
 });

@@ -1,4 +1,5 @@
-import { captureScreen, tapButton, waitForText } from './capture';
+import { captureScreen, failRequests, tapButton, waitForText } from './capture';
+import { createShop } from '../support/factories';
 
 captureScreen('shop', async ({ page, openApp, seed }) => {
   await openApp(`/shops/${seed.store.id}`, 'customer');
@@ -41,6 +42,19 @@ captureScreen('shop-offline', async ({ page, context, openApp, seed }) => {
   await waitForText(page, 'ไม่มีอินเทอร์เน็ต');
 });
 
+captureScreen('shop-error', async ({ page, openApp, seed }) => {
+  await failRequests(page, '**/discovery/stores/*');
+  await openApp(`/shops/${seed.store.id}`, 'customer');
+  await waitForText(page, 'โหลดข้อมูลไม่สำเร็จ');
+});
+
+captureScreen('shop-closed', async ({ page, openApp, server }) => {
+  const { owner, store } = await createShop(server);
+  await owner.post(`/stores/${store.id}/closure`);
+  await openApp(`/shops/${store.id}`, 'customer');
+  await waitForText(page, 'ร้านนี้เลิกให้บริการแล้ว');
+});
+
 for (const [title, query] of [
   ['shop-new', 'แสงดาว'],
   ['shop-long-names', 'กายภาพบำบัด'],
@@ -57,9 +71,23 @@ captureScreen('reviews', async ({ page, openApp, seed }) => {
   await waitForText(page, 'ร้านตอบกลับ');
 });
 
+captureScreen('reviews-empty', async ({ page, openApp, server }) => {
+  await openApp(`/shops/${(await createShop(server)).store.id}/reviews`, 'customer');
+  await waitForText(page, 'ยังไม่มีรีวิว');
+});
+
+async function findReviewPath({ customer }) {
+  const { items } = await customer.get('/me/bookings?isUpcoming=false');
+  return `/bookings/${items.find(({ actions }) => actions.includes('review')).id}/review`;
+}
+
 captureScreen('review-form', async ({ page, openApp, seed }) => {
-  const { items } = await seed.customer.get('/me/bookings?isUpcoming=false');
-  const booking = items.find(({ actions }) => actions.includes('review'));
-  await openApp(`/bookings/${booking.id}/review`, 'customer');
+  await openApp(await findReviewPath(seed), 'customer');
   await tapButton(page, '4 ดาว', 'radio');
+});
+
+captureScreen('review-form-invalid', async ({ page, openApp, seed }) => {
+  await openApp(await findReviewPath(seed), 'customer');
+  await tapButton(page, 'ส่งรีวิว');
+  await waitForText(page, 'กรุณาแตะดาว');
 });

@@ -40,7 +40,7 @@ export function useBookingQuoteQuery({ storeId, serviceId, start, voucherCode })
 export function useCreateBookingMutation(storeId) {
   return useApiMutation(
     (body) => client.post('/bookings', body),
-    ['/me/bookings', '/me/store-accounts', `/me/stores/${storeId}/vouchers`],
+    ['/me/bookings', '/me/store-accounts', `/me/stores/${storeId}/vouchers`, '/discovery'],
     { onSuccess: cacheBooking },
   );
 }

@@ -1,31 +1,42 @@
 /** @import { Query, Schemas } from './queries' */
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, matchQuery } from '@tanstack/react-query';
 
-import { useApiQuery, usePagedQuery } from './queries';
+import { createQueryKey, useApiQuery, usePagedQuery } from './queries';
 import { useOrigin } from '../state/origin';
+
+/** Adds the origin to `params`. While only the origin changes, the previous data stays on screen. */
+function useOriginOptions(path, params) {
+  const queryKey = createQueryKey(path, params);
+  return {
+    params: { ...useOrigin(), ...params },
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && matchQuery({ queryKey }, previousQuery) ? previousData : undefined,
+  };
+}
 
 /** @returns {Query<Schemas['BranchCard'][]>} */
 export function useBranchSearchQuery({ category, query }) {
-  return usePagedQuery('/discovery/branches', { params: { ...useOrigin(), category, query } });
+  const path = '/discovery/branches';
+  return usePagedQuery(path, useOriginOptions(path, { category, query }));
 }
 
 /** @returns {Query<Schemas['Shop']>} */
 export function useShopQuery(storeId) {
-  return useApiQuery(`/discovery/stores/${storeId}`, {
-    params: useOrigin(),
-    // A position that arrives while the shop is open must not replace it with a skeleton.
-    placeholderData: (shop) => (shop?.store.id === storeId ? shop : undefined),
-  });
+  const path = `/discovery/stores/${storeId}`;
+  return useApiQuery(path, useOriginOptions(path));
 }
 
 /** @returns {Query<Schemas['BranchComparison'][]>} */
 export function useComparisonQuery(branchIds) {
-  return useApiQuery('/discovery/comparison', { params: { ...useOrigin(), branchIds } });
+  const path = '/discovery/comparison';
+  return useApiQuery(path, useOriginOptions(path, { branchIds }));
 }
 
 /** @returns {Query<Schemas['BranchCard'][]>} */
-export const useFavouriteCardsQuery = () =>
-  useApiQuery('/discovery/favourites', { params: useOrigin() });
+export function useFavouriteCardsQuery() {
+  const path = '/discovery/favourites';
+  return useApiQuery(path, useOriginOptions(path));
+}
 
 /** @returns {Query<Schemas['Area'][]>} */
 export function useAreaSearchQuery(query) {

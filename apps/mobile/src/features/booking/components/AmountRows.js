@@ -7,6 +7,19 @@ export function AmountRow({ satang, ...props }) {
   return satang ? <SummaryRow value={formatSatang(satang)} {...props} /> : null;
 }
 
+/** `terms` is a booking or its quote. */
+export function PriceRows({ terms, isStartingPrice }) {
+  return (
+    <>
+      <SummaryRow
+        label={isStartingPrice ? 'ค่าบริการเริ่มต้น' : 'ค่าบริการ'}
+        value={formatSatang(terms.priceSatang)}
+      />
+      <AmountRow label="คูปอง" satang={-terms.discountSatang} valueColor="success" />
+    </>
+  );
+}
+
 /** The money of a booking that has no receipt. */
 export function BookingAmountRows({ booking }) {
   if (!isBookingActive(booking)) {
@@ -19,17 +32,13 @@ export function BookingAmountRows({ booking }) {
   }
   return (
     <>
-      <SummaryRow
-        label={booking.isStartingPrice ? 'ค่าบริการเริ่มต้น' : 'ค่าบริการ'}
-        value={formatSatang(booking.priceSatang)}
-      />
-      <AmountRow label="คูปอง" satang={-booking.discountSatang} valueColor="success" />
+      <PriceRows terms={booking} isStartingPrice={booking.isStartingPrice} />
       <AmountRow
         label={booking.isDepositPaid ? 'มัดจำแล้ว' : 'มัดจำ (ยังไม่จ่าย)'}
         satang={booking.depositSatang}
       />
       <AmountRow label="จ่ายล่วงหน้าแล้ว" satang={booking.prepaidSatang} />
-      <SummaryRow label="ยอดที่ต้องจ่ายที่ร้าน" value={formatSatang(booking.dueSatang)} />
+      <SummaryRow label="จ่ายที่ร้าน" value={formatSatang(booking.dueSatang)} />
     </>
   );
 }

@@ -1,22 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useStoreAccountQuery } from '../../../api/storeAccounts';
-import { Button, Grid, Notice } from '../../../components/ui';
+import { Button, Notice, Row } from '../../../components/ui';
 import { dialPhone } from '../../../lib/externalLinks';
 import { isBookingActive } from '../statuses';
 import { CancelDialog } from './CancelDialog';
 import { PrepayDialog } from './PrepayDialog';
 
-const MIN_BUTTON_WIDTH = 140;
+const MIN_BUTTON_WIDTH = 136;
+
+function SecondaryButton(props) {
+  const { fontScale } = useWindowDimensions();
+  const style = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
+  return <Button isCompact variant="outline" style={style} {...props} />;
+}
 
 export function BookingActions({ booking }) {
   const navigation = useNavigation();
-  const [openDialog, setOpenDialog] = useState(null);
-  const closeDialog = () => setOpenDialog(null);
+  const [dialogAction, setDialogAction] = useState(null);
+  const closeDialog = () => setDialogAction(null);
   const { id: bookingId, store, branchId, serviceId, actions } = booking;
   const { data: account } = useStoreAccountQuery(store.id);
   const hasWallet = account?.acceptsTopups || account?.balanceSatang > 0;
+
+  // The action can end under its dialog: the store changes the booking, or a response is lost.
+  if (dialogAction && !actions.includes(dialogAction)) {
+    closeDialog();
+  }
 
   function bookAgain() {
     const staffParams = booking.isAnyStaff ? {} : { staffId: booking.staffId };
@@ -46,52 +58,44 @@ export function BookingActions({ booking }) {
           onPress={bookAgain}
         />
       )}
-      <Grid minColumnWidth={MIN_BUTTON_WIDTH}>
-        <Button
-          isCompact
-          variant="outline"
+      <Row wrap align="stretch">
+        <SecondaryButton
           icon="chat-outline"
           label="แชทกับร้าน"
           onPress={() => navigation.navigate('ChatThread', { storeId: store.id })}
         />
-        <Button
-          isCompact
-          variant="outline"
+        <SecondaryButton
           icon="phone-outline"
           label="โทร"
           onPress={() => dialPhone(booking.branch.phone)}
         />
         {actions.includes('reschedule') && (
-          <Button
-            isCompact
+          <SecondaryButton
             needsNetwork
-            variant="outline"
             icon="calendar-edit-outline"
             label="เลื่อนนัด"
             onPress={() => navigation.navigate('Reschedule', { bookingId })}
           />
         )}
         {actions.includes('prepay') && hasWallet && (
-          <Button
-            isCompact
+          <SecondaryButton
             needsNetwork
-            variant="outline"
             icon="wallet-outline"
             label="จ่ายล่วงหน้า"
-            onPress={() => setOpenDialog('prepay')}
+            onPress={() => setDialogAction('prepay')}
           />
         )}
-      </Grid>
+      </Row>
       {actions.includes('cancel') && (
         <Button
           needsNetwork
           variant="dangerText"
           label="ยกเลิกการจอง"
-          onPress={() => setOpenDialog('cancel')}
+          onPress={() => setDialogAction('cancel')}
         />
       )}
-      {openDialog === 'cancel' && <CancelDialog booking={booking} onClose={closeDialog} />}
-      {openDialog === 'prepay' && (
+      {dialogAction === 'cancel' && <CancelDialog booking={booking} onClose={closeDialog} />}
+      {dialogAction === 'prepay' && (
         <PrepayDialog booking={booking} account={account} onClose={closeDialog} />
       )}
     </>

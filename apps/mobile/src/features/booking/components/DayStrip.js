@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { HorizontalScroll, SectionHeader, Text, Touchable } from '../../../components/ui';
 import { formatFullDate, formatMonth, formatPattern, getToday } from '../../../lib/dates';
@@ -8,16 +8,23 @@ import { colors, radii, spacing } from '../../../theme';
 const DAY_WIDTH = 60;
 const STATUS_LABELS = { free: 'ว่าง', full: 'เต็ม', closed: 'ปิด' };
 
-function DayTile({ day: { date, status }, isSelected, ...props }) {
+function DayTile({ day: { date, status }, isSelected, onPress }) {
   const isFree = status === 'free';
-  const getColor = (freeColor) => (isSelected ? 'onPrimary' : isFree ? freeColor : 'secondaryText');
+
+  function getColor(freeColor) {
+    if (isSelected) {
+      return 'onPrimary';
+    }
+    return isFree ? freeColor : 'secondaryText';
+  }
+
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={`${formatFullDate(date)} ${STATUS_LABELS[status]}`}
       style={[styles.day, !isFree && styles.unavailable, isSelected && styles.selected]}
-      {...props}
+      onPress={onPress}
     >
       <Text variant="caption" color={getColor('secondaryText')}>
         {date === getToday() ? 'วันนี้' : formatPattern(date, 'EEEEEE')}
@@ -34,25 +41,30 @@ function DayTile({ day: { date, status }, isSelected, ...props }) {
 
 export function DayStrip({ days, value, onChange }) {
   const scrollRef = useRef(null);
-  const hasScrolledRef = useRef(false);
+  const { width: screenWidth } = useWindowDimensions();
+  const [contentWidth, setContentWidth] = useState(0);
+  const selectedIndex = days.findIndex((day) => day.date === value);
+  const selectedCenterX = (contentWidth * (selectedIndex + 0.5)) / days.length;
 
-  function revealInitialDay({ nativeEvent: { layout } }) {
-    if (!hasScrolledRef.current) {
-      hasScrolledRef.current = true;
-      scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - 3 * DAY_WIDTH), animated: false });
-    }
-  }
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedCenterX - screenWidth / 2) });
+  }, [selectedCenterX, screenWidth]);
 
   return (
     <>
       <SectionHeader title={formatMonth(value)} />
-      <HorizontalScroll ref={scrollRef} role="radiogroup" aria-label="วันที่">
+      <HorizontalScroll
+        ref={scrollRef}
+        role="radiogroup"
+        aria-label="วันที่"
+        onContentSizeChange={(width) => setContentWidth(width)}
+      >
         {days.map((day) => (
           <DayTile
             key={day.date}
             day={day}
             isSelected={day.date === value}
-            onLayout={day.date === value ? revealInitialDay : undefined}
+
             onPress={() => onChange(day.date)}
           />
         ))}

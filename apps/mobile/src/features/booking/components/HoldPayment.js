@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { AmountRow } from './AmountRows';
 import { useBookingActionMutation } from '../../../api/bookings';
 import { useStoreAccountQuery } from '../../../api/storeAccounts';
 import { useWalletEntriesQuery } from '../../../api/wallet';
@@ -18,9 +19,10 @@ export function HoldPayment({ booking }) {
   const navigation = useNavigation();
   const storeId = booking.store.id;
   const accountQuery = useStoreAccountQuery(storeId);
-  const hasPendingSlip = useWalletEntriesQuery(storeId).data?.some(
-    (entry) => entry.status === 'pending',
-  );
+  const { data: entries = [] } = useWalletEntriesQuery(storeId);
+  const pendingSatang = entries
+    .filter((entry) => entry.status === 'pending')
+    .reduce((total, entry) => total + entry.amountSatang, 0);
   const mutation = useBookingActionMutation(booking, 'pay_deposit');
   const requestId = useRequestId();
 
@@ -35,7 +37,8 @@ export function HoldPayment({ booking }) {
         />
       );
     }
-    if (hasPendingSlip) {
+    const uncoveredSatang = shortfallSatang - pendingSatang;
+    if (uncoveredSatang <= 0) {
       return (
         <Notice icon="timer-sand" title="ร้านกำลังตรวจสลิปของคุณ">
           เมื่อร้านอนุมัติ การจองจะยืนยันเอง ไม่ต้องโอนซ้ำ
@@ -43,7 +46,7 @@ export function HoldPayment({ booking }) {
       );
     }
     const openTopup = () =>
-      navigation.navigate('Topup', { storeId, shortfallSatang: `${shortfallSatang}` });
+      navigation.navigate('Topup', { storeId, shortfallSatang: `${uncoveredSatang}` });
     return <Button needsNetwork icon="plus" label="เติมเงินเพื่อจ่ายมัดจำ" onPress={openTopup} />;
   }
 
@@ -53,6 +56,7 @@ export function HoldPayment({ booking }) {
         <Card>
           <SummaryRow label="มัดจำที่ต้องจ่าย" value={formatSatang(booking.depositSatang)} />
           <SummaryRow label="ยอดในกระเป๋า" value={formatSatang(balanceSatang)} />
+          <AmountRow label="รอตรวจสลิป" satang={pendingSatang} />
           <ErrorNotice error={mutation.error} />
           {renderAction(booking.depositSatang - balanceSatang)}
         </Card>

@@ -16,6 +16,13 @@ export function OutcomeNotice({ booking }) {
       </Notice>
     );
   }
+  if (booking.status === 'no_show') {
+    return (
+      <Notice tone="warning" title="นัดนี้ถูกบันทึกว่าไม่มาตามนัด">
+        หากคุณมาใช้บริการแล้ว กรุณาแชทแจ้งให้ร้านแก้ไข
+      </Notice>
+    );
+  }
   if (booking.isMovedByStore && booking.status === 'confirmed') {
     return <Notice title="ร้านปรับนัดนี้">หากไม่สะดวก คุณเลื่อนหรือยกเลิกได้โดยไม่เสียเงิน</Notice>;
   }

@@ -5,6 +5,7 @@ import { ConfirmDialog, SummaryRow } from '../../../components/ui';
 import { playSuccessHaptic } from '../../../lib/haptics';
 import { formatSatang } from '../../../lib/money';
 import { useRequestId } from '../../../lib/useRequestId';
+import { showToast } from '../../../state/toast';
 
 export function PrepayDialog({ booking, account, onClose }) {
   const navigation = useNavigation();
@@ -14,6 +15,7 @@ export function PrepayDialog({ booking, account, onClose }) {
 
   function handlePaid() {
     playSuccessHaptic();
+    showToast('จ่ายล่วงหน้าแล้ว');
     onClose();
   }
 

@@ -1,3 +1,4 @@
+import { PriceRows } from './AmountRows';
 import { RefundNotice } from './RefundNotice';
 import { Card, Divider, Icon, Notice, Row, SummaryRow, Text } from '../../../components/ui';
 import { formatSatang } from '../../../lib/money';
@@ -9,20 +10,8 @@ export function QuoteSummary({ quote, isStartingPrice }) {
   return (
     <>
       <Card>
-        <SummaryRow
-          label={isStartingPrice ? 'ค่าบริการเริ่มต้น' : 'ค่าบริการ'}
-          value={formatSatang(quote.priceSatang)}
-        />
-        {quote.discountSatang > 0 && (
-          <SummaryRow
-            label="คูปอง"
-            value={formatSatang(-quote.discountSatang)}
-            valueColor="success"
-          />
-        )}
-        {hasDeposit && (
-          <SummaryRow label="จ่ายที่ร้านหลังใช้บริการ" value={formatSatang(quote.dueSatang)} />
-        )}
+        <PriceRows terms={quote} isStartingPrice={isStartingPrice} />
+        {hasDeposit && <SummaryRow label="จ่ายที่ร้าน" value={formatSatang(quote.dueSatang)} />}
         <Divider />
         <SummaryRow
           isTotal

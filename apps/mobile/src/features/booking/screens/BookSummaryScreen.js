@@ -1,32 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMinutes } from 'date-fns/addMinutes';
 
 import { invalidateAvailability } from '../../../api/availability';
 import { useBookingQuoteQuery, useCreateBookingMutation } from '../../../api/bookings';
-import { StoreAvatar } from '../../../components/StoreCover';
-import {
-  Button,
-  Card,
-  Divider,
-  ErrorNotice,
-  Footer,
-  QuerySection,
-  Row,
-  ScrollBody,
-  Stack,
-  SummaryRow,
-  Text,
-} from '../../../components/ui';
-import { CATEGORIES } from '../../../lib/categories';
-import { formatFullDate, formatTimeRange } from '../../../lib/dates';
+import { Button, ErrorNotice, Footer, QuerySection, ScrollBody } from '../../../components/ui';
 import { playSuccessHaptic } from '../../../lib/haptics';
 import { formatSatang } from '../../../lib/money';
 import { useRequestId } from '../../../lib/useRequestId';
 import { showToast } from '../../../state/toast';
+import { AppointmentCard } from '../components/AppointmentCard';
 import { BookingStep } from '../components/BookingStep';
 import { QuoteSummary } from '../components/QuoteSummary';
 import { VoucherSelector } from '../components/VoucherSelector';
-import { ANY_STAFF_LABEL } from '../shopSelection';
 import { isSlotError } from '../statuses';
 
 function getConfirmLabel(quote) {
@@ -39,31 +23,6 @@ function getConfirmLabel(quote) {
     : 'จองไว้ก่อน แล้วเติมเงิน';
 }
 
-function AppointmentCard({ selection: { shop, branch, service, staff }, start }) {
-  return (
-    <Card>
-      <Row gap="md">
-        <StoreAvatar store={shop.store} />
-        <Stack grow>
-          <Text variant="strong">{shop.store.name}</Text>
-          <Text variant="caption">{branch.name}</Text>
-        </Stack>
-      </Row>
-      <Divider />
-      <SummaryRow label="บริการ" value={service.name} />
-      <SummaryRow
-        label={CATEGORIES[shop.store.category].staffTitle}
-        value={staff?.name ?? ANY_STAFF_LABEL}
-      />
-      <SummaryRow label="วันที่" value={formatFullDate(start)} />
-      <SummaryRow
-        label="เวลา"
-        value={formatTimeRange(start, addMinutes(start, service.durationMin))}
-      />
-    </Card>
-  );
-}
-
 function Summary({ selection, params }) {
   const navigation = useNavigation();
   const requestId = useRequestId();
@@ -72,13 +31,15 @@ function Summary({ selection, params }) {
   const quote = quoteQuery.data;
   const { start, ...earlierChoices } = params;
   const { voucherCode, ...paramsWithoutVoucher } = params;
+  const hasUnpaidHold = mutation.error?.code === 'hold_exists';
+  const openBookings = () => navigation.popTo('CustomerTabs', { screen: 'Bookings' });
 
   function handleSuccess(booking) {
     playSuccessHaptic();
     if (booking.status === 'confirmed') {
       showToast('จองสำเร็จแล้ว');
     }
-    navigation.popTo('CustomerTabs', { screen: 'Bookings' });
+    openBookings();
     navigation.navigate('BookingDetail', { bookingId: booking.id });
   }
 
@@ -117,7 +78,10 @@ function Summary({ selection, params }) {
         </QuerySection>
       </ScrollBody>
       <Footer>
-        <ErrorNotice error={mutation.error} />
+        <ErrorNotice
+          error={mutation.error}
+          action={hasUnpaidHold && { label: 'ดูการจองของฉัน', onPress: openBookings }}
+        />
         <Button
           needsNetwork
           label={getConfirmLabel(quote)}

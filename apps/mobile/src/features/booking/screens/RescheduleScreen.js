@@ -1,25 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useBookingActionMutation, useBookingQuery } from '../../../api/bookings';
+import { useSubmitAndGoBack } from '../../../components/form/useSubmitAndGoBack';
 import { Avatar, ListCard, ListRow, QueryScreen } from '../../../components/ui';
 import { formatDateTime } from '../../../lib/dates';
-import { playSuccessHaptic } from '../../../lib/haptics';
-import { showToast } from '../../../state/toast';
 import { SlotPicker } from '../components/SlotPicker';
 import { StaffChips } from '../components/StaffChips';
 
 function ReschedulePicker({ booking }) {
-  const navigation = useNavigation();
   const mutation = useBookingActionMutation(booking, 'reschedule');
   const [staffId, setStaffId] = useState(booking.isAnyStaff ? null : booking.staffId);
-
-  function handleSuccess() {
-    playSuccessHaptic();
-    showToast('เลื่อนนัดแล้ว');
-    navigation.goBack();
-  }
-
+  const submitChange = useSubmitAndGoBack(mutation, 'เลื่อนนัดแล้ว');
   return (
     <SlotPicker
       source={{ branchId: booking.branchId, bookingId: booking.id, staffId }}
@@ -29,7 +20,7 @@ function ReschedulePicker({ booking }) {
       submitLabel="ยืนยันเลื่อนนัด"
       isSubmitting={mutation.isPending}
       error={mutation.error}
-      onSubmit={(start) => mutation.mutate({ start, staffId }, { onSuccess: handleSuccess })}
+      onSubmit={(start) => submitChange({ start, staffId })}
     >
       <ListCard>
         <ListRow

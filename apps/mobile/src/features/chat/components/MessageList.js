@@ -14,7 +14,7 @@ import {
 import { colors, sizes, spacing } from '../../../theme';
 
 const EMPTY_MESSAGES_BY_OWN_SIDE = {
-  customer: 'ถามเรื่องบริการ ราคา หรือส่งรูปให้ร้านดูได้เลย',
+  customer: 'ถามเรื่องบริการ หรือส่งรูปให้ร้านดูได้เลย',
   store: 'ส่งข้อความ รูป หรือไฟล์ถึงลูกค้าได้เลย',
 };
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BranchCard } from './BranchCard';
+import { CompactBranchCard } from './BranchCard';
 import { useAdapters } from '../../../adapters/context';
 import { Button, Stack } from '../../../components/ui';
 import { spacing } from '../../../theme';
@@ -36,7 +36,7 @@ export function BranchMap({ query }) {
         )}
       </Stack>
       <Stack padding="md">
-        <BranchCard card={selectedCard} hasCover={false} />
+        <CompactBranchCard card={selectedCard} />
       </Stack>
     </Stack>
   );

@@ -16,6 +16,7 @@ export function VoucherCard({ voucher }) {
           subtitle={formatVoucherValidity(voucher)}
           leading={<RewardIcon kind={voucher.kind} isAvailable={isActive} />}
           trailing={isActive && <Icon name="qrcode" />}
+          hasChevron={false}
           onPress={isActive ? () => setIsSheetOpen(true) : undefined}
         />
       </ListCard>

@@ -26,7 +26,7 @@ export function VouchersScreen({ navigation, route }) {
           <EmptyState
             icon="ticket-percent-outline"
             title={isActive ? 'ยังไม่มีคูปองที่ใช้ได้' : 'ยังไม่มีคูปองที่ใช้แล้วหรือหมดอายุ'}
-            message="ใช้แต้มแลกส่วนลดและของรางวัลจากร้านได้"
+            message="ใช้แต้มแลกส่วนลดและของรางวัลได้"
             action={{ label: 'ดูของรางวัล', onPress: openRewards }}
           />
         }

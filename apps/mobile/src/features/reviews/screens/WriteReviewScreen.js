@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -6,10 +5,10 @@ import { useBookingQuery } from '../../../api/bookings';
 import { useCreateReviewMutation } from '../../../api/reviews';
 import { StoreAvatar } from '../../../components/StoreCover';
 import { FormBody, TextField, useZodForm } from '../../../components/form';
+import { useSubmitAndGoBack } from '../../../components/form/useSubmitAndGoBack';
 import { Card, QueryScreen, Stack, Text } from '../../../components/ui';
 import { joinParts } from '../../../lib/text';
 import { createTextSchema } from '../../../lib/validation';
-import { showToast } from '../../../state/toast';
 import { sizes } from '../../../theme';
 import { StarInput } from '../components/Stars';
 
@@ -21,23 +20,12 @@ const schema = z.object({
 });
 
 function ReviewForm({ booking }) {
-  const navigation = useNavigation();
   const form = useZodForm(schema, { stars: 0, text: '' });
   const { field, fieldState } = useController({ control: form.control, name: 'stars' });
   const mutation = useCreateReviewMutation(booking);
-
-  function handleSuccess() {
-    showToast('ส่งรีวิวแล้ว');
-    navigation.goBack();
-  }
-
+  const submitReview = useSubmitAndGoBack(mutation, 'ส่งรีวิวแล้ว');
   return (
-    <FormBody
-      form={form}
-      mutation={mutation}
-      submitLabel="ส่งรีวิว"
-      onSubmit={(body) => mutation.mutate(body, { onSuccess: handleSuccess })}
-    >
+    <FormBody form={form} mutation={mutation} submitLabel="ส่งรีวิว" onSubmit={submitReview}>
       <Card>
         <Stack align="center" gap="xs">
           <StoreAvatar store={booking.store} size={sizes.thumbnail} />

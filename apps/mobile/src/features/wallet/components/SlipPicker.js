@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SlipThumbnail } from './SlipThumbnail';
@@ -74,6 +74,14 @@ export function SlipPicker({ slip, onChange }) {
   const upload = useUploadMutation('slip');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
+
+  // Otherwise an upload in progress would restore a slip that was discarded.
+  const { reset: resetUpload } = upload;
+  useEffect(() => {
+    if (!slip) {
+      resetUpload();
+    }
+  }, [slip, resetUpload]);
 
   function uploadFile(file) {
     onChange({ file });

@@ -37,6 +37,10 @@ export function TopupForm({ storeId, settings, shortfallSatang }) {
   function handleSlipChange(slip) {
     mutation.reset();
     draft.setSlip(slip);
+    if (slip.file) {
+      // A hold's default amount is not in the draft yet, and must survive a restart with its slip.
+      draft.setAmountText(amountText);
+    }
   }
 
   function handleSubmit() {

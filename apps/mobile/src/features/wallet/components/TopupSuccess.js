@@ -8,9 +8,8 @@ import { sizes } from '../../../theme';
 export function TopupSuccess({ storeId, submittedEntry, hasHold }) {
   const navigation = useNavigation();
   // The store may review the slip while this screen is open.
-  const currentEntry = useWalletEntriesQuery(storeId).data?.find(
-    (entry) => entry.id === submittedEntry.id,
-  );
+  const { data: entries } = useWalletEntriesQuery(storeId);
+  const entry = entries?.find(({ id }) => id === submittedEntry.id) ?? submittedEntry;
   return (
     <>
       <ScrollBody>
@@ -19,12 +18,14 @@ export function TopupSuccess({ storeId, submittedEntry, hasHold }) {
           <Text role="heading" variant="title" align="center">
             ส่งสลิปให้ร้านแล้ว
           </Text>
-          <Text color="secondaryText" align="center">
-            {'เงินจะเข้ากระเป๋าเมื่อร้านอนุมัติ\nไม่ต้องโอนซ้ำ'}
-          </Text>
+          {entry.status === 'pending' && (
+            <Text color="secondaryText" align="center">
+              {'เงินจะเข้ากระเป๋าเมื่อร้านอนุมัติ\nไม่ต้องโอนซ้ำ'}
+            </Text>
+          )}
         </Stack>
         <Card>
-          <EntrySummary entry={currentEntry ?? submittedEntry} />
+          <EntrySummary entry={entry} />
         </Card>
       </ScrollBody>
       <Footer>
