@@ -19,7 +19,8 @@ export const startLineAuthorization = (body) => client.post('/auth/line/authoriz
 /** @returns {Promise<Schemas['SessionRead']>} */
 export const createLineSession = (credentials) => client.post('/auth/line/sessions', credentials);
 
-export const revokeSession = () => client.delete('/auth/session', { timeout: REVOCATION_TIMEOUT_MS });
+export const revokeSession = () =>
+  client.delete('/auth/session', { timeout: REVOCATION_TIMEOUT_MS });
 
 /** @returns {Query<Schemas['UserRead']>} */
 export const useProfileQuery = () => useApiQuery('/me');

@@ -2,7 +2,13 @@ import { startSocketServer } from '@tamnat/dev/standIns/socketServer';
 import { focusManager } from '@tanstack/react-query';
 import { configure, renderHook, waitFor } from '@testing-library/react-native';
 
-import { closeSocket, emitWithAck, isSocketConnected, openSocket, subscribeToEvent } from './socket';
+import {
+  closeSocket,
+  emitWithAck,
+  isSocketConnected,
+  openSocket,
+  subscribeToEvent,
+} from './socket';
 import { useQueryInvalidation } from './useQueryInvalidation';
 import { createQueryKey } from '../api/queries';
 import { queryClient } from '../api/queryClient';
