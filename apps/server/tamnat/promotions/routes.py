@@ -47,7 +47,7 @@ async def list_promotions(
 async def create_promotion(
     transaction: RequestTransaction, operator: Operator, body: PromotionWrite
 ) -> PromotionRead:
-    promotion = service.create_promotion(transaction, operator.store_id, body)
+    promotion = await service.create_promotion(transaction, operator.store_id, body)
     return PromotionRead.model_validate(promotion)
 
 
