@@ -3,4 +3,5 @@ export * from './FormBody';
 export * from './SelectField';
 export * from './SwitchField';
 export * from './TextField';
+export * from './useSubmitAndGoBack';
 export * from './useZodForm';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useBookingActionMutation, useBookingQuery } from '../../../api/bookings';
-import { useSubmitAndGoBack } from '../../../components/form/useSubmitAndGoBack';
+import { useSubmitAndGoBack } from '../../../components/form';
 import { Avatar, ListCard, ListRow, QueryScreen } from '../../../components/ui';
 import { formatDateTime } from '../../../lib/dates';
 import { SlotPicker } from '../components/SlotPicker';

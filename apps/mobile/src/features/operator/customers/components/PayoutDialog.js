@@ -1,4 +1,4 @@
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { useSubmitAndGoBack } from '../../../../components/form';
 import { ConfirmDialog, Divider, Stack, SummaryRow } from '../../../../components/ui';
 import { formatSatang } from '../../../../lib/money';
 

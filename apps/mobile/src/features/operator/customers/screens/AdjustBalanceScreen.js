@@ -1,5 +1,5 @@
 import { useAdjustBalanceMutation } from '../../../../api/customers';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { useSubmitAndGoBack } from '../../../../components/form';
 import { formatSatang } from '../../../../lib/money';
 import { useRequestId } from '../../../../lib/useRequestId';
 import { createSatangSchema } from '../../../../lib/validation';

@@ -1,5 +1,5 @@
 import { useAdjustPointsMutation } from '../../../../api/customers';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { useSubmitAndGoBack } from '../../../../components/form';
 import { useRequestId } from '../../../../lib/useRequestId';
 import { createIntegerSchema } from '../../../../lib/validation';
 import { formatPoints } from '../../../loyalty/points';

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { useSaveCustomerNoteMutation } from '../../../../api/customers';
-import { FormBody, TextField, useZodForm } from '../../../../components/form';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { FormBody, TextField, useSubmitAndGoBack, useZodForm } from '../../../../components/form';
 import { Card } from '../../../../components/ui';
 import { createTextSchema } from '../../../../lib/validation';
 import { CustomerIdentity } from '../components/CustomerIdentity';

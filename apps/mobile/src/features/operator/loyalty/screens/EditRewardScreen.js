@@ -6,9 +6,9 @@ import {
   SelectField,
   SwitchField,
   TextField,
+  useSubmitAndGoBack,
   useZodForm,
 } from '../../../../components/form';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
 import { ListCard, QueryScreen } from '../../../../components/ui';
 import { REWARD_KINDS } from '../../../loyalty/rewards';
 import { useWorkplace } from '../../workplace/useWorkplace';

@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useLoyaltySettingsQuery, useSaveLoyaltySettingsMutation } from '../../../../api/loyalty';
-import { FormBody, TextField, useZodForm } from '../../../../components/form';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { FormBody, TextField, useSubmitAndGoBack, useZodForm } from '../../../../components/form';
 import { Icon, Notice, QueryScreen, Row, Stack } from '../../../../components/ui';
 import { formatNumber } from '../../../../lib/numbers';
 import { MAX_AMOUNT_BAHT, createIntegerSchema } from '../../../../lib/validation';

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { usePromotionsQuery, useSavePromotionMutation } from '../../../../api/promotions';
-import { FormBody, TextField, useZodForm } from '../../../../components/form';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { FormBody, TextField, useSubmitAndGoBack, useZodForm } from '../../../../components/form';
 import { Card, Notice, QueryScreen } from '../../../../components/ui';
 import { getToday, shiftDate } from '../../../../lib/dates';
 import { createNameSchema, createTextSchema } from '../../../../lib/validation';

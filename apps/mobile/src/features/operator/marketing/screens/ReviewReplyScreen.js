@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { useReviewsQuery, useSaveReplyMutation } from '../../../../api/reviews';
-import { FormBody, TextField, useZodForm } from '../../../../components/form';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { FormBody, TextField, useSubmitAndGoBack, useZodForm } from '../../../../components/form';
 import { Card, ListCard, Notice, QueryScreen, ScrollBody } from '../../../../components/ui';
 import { createTextSchema } from '../../../../lib/validation';
 import { ReviewRow } from '../../../reviews/components/ReviewRow';

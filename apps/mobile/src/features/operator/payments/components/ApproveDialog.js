@@ -1,5 +1,5 @@
 import { useReviewTopupMutation } from '../../../../api/topups';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { useSubmitAndGoBack } from '../../../../components/form';
 import { ConfirmDialog, Stack, SummaryRow } from '../../../../components/ui';
 import { formatSatang, formatSatangChange } from '../../../../lib/money';
 import { formatCustomerName } from '../../../../lib/text';

@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useReviewTopupMutation } from '../../../../api/topups';
-import { TextField, useZodForm } from '../../../../components/form';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { TextField, useSubmitAndGoBack, useZodForm } from '../../../../components/form';
 import { Button, Chip, ErrorNotice, Grid } from '../../../../components/ui';
 import { reasonSchema } from '../../../../lib/validation';
 import { useWorkplace } from '../../workplace/useWorkplace';

@@ -1,6 +1,5 @@
 import { usePaymentSettingsQuery, useSavePaymentSettingsMutation } from '../../../../api/wallet';
-import { FormBody, TextField, useZodForm } from '../../../../components/form';
-import { useSubmitAndGoBack } from '../../../../components/form/useSubmitAndGoBack';
+import { FormBody, TextField, useSubmitAndGoBack, useZodForm } from '../../../../components/form';
 import { QueryScreen } from '../../../../components/ui';
 import { SettingsCard } from '../../loyalty/components/SettingsCard';
 import { useWorkplace } from '../../workplace/useWorkplace';
