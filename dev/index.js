@@ -1,13 +1,14 @@
 import { App } from '@tamnat/mobile/src/App';
 import { deviceAdapters } from '@tamnat/mobile/src/adapters/device';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
+import { NativeModules } from 'react-native';
 
 import { getApiUrl } from './apiUrl';
 import { SchematicMap } from './standIns/SchematicMap';
 import { consoleCrashReporter } from './standIns/crashReporter';
 
-const bundlerUrl = `http://${Constants.expoConfig.hostUri}`;
+// Expo's hostUri is set in Expo Go, but not in a debug build.
+const bundlerUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL).origin;
 
 const adapters = {
   ...deviceAdapters,
