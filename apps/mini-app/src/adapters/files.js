@@ -59,5 +59,8 @@ export function createFiles({ liff, isInitialized }) {
         showToast('คัดลอกลิงก์แล้ว นำไปวางในแชทได้เลย');
       }
     },
+
+    // A page has no access to the browser's cache.
+    async clearCache() {},
   };
 }

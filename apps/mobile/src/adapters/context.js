@@ -24,6 +24,7 @@
  * @property {(file: { url: string, fileName: string, mime: string }) => Promise<void>} files.openFile
  * @property {(png: { base64: string, fileName: string }) => Promise<boolean>} files.saveImage False if the user has yet to finish saving it.
  * @property {(link: { title: string, url: string }) => Promise<void>} files.shareLink
+ * @property {() => Promise<void>} files.clearCache Deletes the copies of picked, opened and displayed files.
  *
  * @property {object} pushService
  * @property {() => Promise<PermissionStatus>} pushService.register Asks for permission.

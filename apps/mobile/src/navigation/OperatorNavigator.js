@@ -16,7 +16,7 @@ import { WorkplaceGate } from '../features/operator/workplace/components/Workpla
 
 const OperatorStack = createNativeStackNavigator();
 
-const OPERATOR_TABS = [queueTab, scheduleTab, slipsTab, inboxTab, storeTab].filter(Boolean);
+const OPERATOR_TABS = [queueTab, scheduleTab, slipsTab, inboxTab, storeTab];
 
 const OperatorTabs = () => <TabNavigator tabs={OPERATOR_TABS} />;
 

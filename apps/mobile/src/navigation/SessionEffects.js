@@ -8,7 +8,7 @@ import { useNotificationDelivery } from '../features/notifications/useNotificati
 import { playSuccessHaptic } from '../lib/haptics';
 import { useQueryInvalidation } from '../realtime/useQueryInvalidation';
 import { useSocketEvent } from '../realtime/useSocketEvent';
-import { setUser } from '../state/session';
+import { updateUser } from '../state/session';
 
 /** What runs for as long as a user is signed in, whichever screen is open. */
 export function SessionEffects({ userId }) {
@@ -28,7 +28,7 @@ export function SessionEffects({ userId }) {
   const { data: profile } = useProfileQuery();
   useEffect(() => {
     if (profile) {
-      setUser(profile);
+      updateUser(profile);
     }
   }, [profile]);
 

@@ -16,9 +16,7 @@ import { storeRoutes } from '../features/store/routes';
 import { walletRoutes, walletsTab } from '../features/wallet/routes';
 
 /** @type {Tab[]} */
-export const CUSTOMER_TABS = [homeTab, bookingsTab, walletsTab, chatsTab, accountTab].filter(
-  Boolean,
-);
+export const CUSTOMER_TABS = [homeTab, bookingsTab, walletsTab, chatsTab, accountTab];
 
 /** @type {Route[]} */
 export const CUSTOMER_ROUTES = [

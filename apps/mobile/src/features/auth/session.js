@@ -43,6 +43,7 @@ export async function endSession(adapters, { keepsLink = false } = {}) {
   await Promise.all([
     clearUserData(),
     adapters.tokenStorage.deleteToken(),
+    adapters.files.clearCache(),
     adapters.localReminders.replaceReminders([]),
     adapters.pushService.dismissAlerts(),
   ]);
