@@ -64,7 +64,7 @@ test('the first run ends in operator mode', async () => {
   await openFirstRun(await createUser(server));
   await completeFirstRun();
 
-  await pressButton('เข้าสู่โหมดร้าน');
+  await pressButton('เข้าโหมดร้าน');
 
   expect(await screen.findByRole('tab', { name: 'ร้าน' })).toBeOnTheScreen();
 });

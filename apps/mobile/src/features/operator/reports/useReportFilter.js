@@ -3,6 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { PERIODS } from './periods';
 import { formatDateRange, getToday } from '../../../lib/dates';
 import { joinParts } from '../../../lib/text';
+import { findById } from '../workplace/catalog';
 import { useWorkplace } from '../workplace/useWorkplace';
 
 /**
@@ -14,7 +15,7 @@ export function useReportFilter() {
   const navigation = useNavigation();
   const { period = 'last7Days', firstDate, lastDate, branchId } = useRoute().params ?? {};
   const { branch: workplaceBranch, branches } = useWorkplace();
-  const branch = branches.find(({ id }) => id === branchId);
+  const branch = findById(branches, branchId);
   const today = (branch ?? workplaceBranch)?.businessDate ?? getToday();
   const preset = PERIODS[period];
   const range = preset?.getRange(today) ?? { firstDate, lastDate };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { allowBlank, createTextSchema, phoneNumberSchema } from '../../../lib/validation';
+import { isActive, listBranchStaff } from '../workplace/catalog';
 
 /** Produces `source`, and the fields of `OperatorBookingCreate` but for `requestId` and `start`. */
 export const bookingSchema = z
@@ -19,7 +20,7 @@ export const bookingSchema = z
 
 /** Returns the branch's services that `staffId` performs, and its staff who perform `serviceId`. */
 export function listChoices({ branch, services, staff }, { serviceId, staffId }) {
-  const branchStaff = staff.filter(({ active, branchId }) => active && branchId === branch.id);
+  const branchStaff = listBranchStaff(staff, branch.id).filter(isActive);
   const performedServiceIds = branchStaff
     .filter(({ id }) => !staffId || id === staffId)
     .flatMap(({ serviceIds }) => serviceIds);

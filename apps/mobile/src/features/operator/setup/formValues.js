@@ -1,7 +1,7 @@
 /** The values that each form starts with: those of a saved row, or else the defaults of a new one. */
-import { isActive, listPerformers } from './catalog';
 import { DEFAULT_HOURS_GROUP, groupHours } from './hours';
 import { ISO_WEEKDAYS } from '../../../lib/dates';
+import { isActive, listPerformers } from '../workplace/catalog';
 
 const DEFAULT_SLOT_MINUTES = 30;
 

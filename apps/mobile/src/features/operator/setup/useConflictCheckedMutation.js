@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { hasConflicts } from '../../../api/stores';
+import { playSuccessHaptic } from '../../../lib/haptics';
 import { showToast } from '../../../state/toast';
 
 async function filterBranchesWithConflicts(branchIds) {
@@ -21,6 +22,7 @@ export function useConflictCheckedMutation(saveMutation, branchIds, onSaved) {
   });
 
   function handleSuccess(conflictingBranchIds) {
+    playSuccessHaptic();
     showToast('บันทึกแล้ว');
     onSaved?.();
     conflictingBranchIds.forEach((branchId) => navigation.push('Conflicts', { branchId }));

@@ -4,6 +4,7 @@
  * @typedef {object} Workplace
  * @property {string} storeId
  * @property {boolean} isOwner
+ * @property {boolean} hasBookableBranch
  * @property {object | undefined} branch Undefined until the store has a branch.
  */
 import { createContext, use } from 'react';

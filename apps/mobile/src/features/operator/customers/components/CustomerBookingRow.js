@@ -4,12 +4,13 @@ import { ListRow, Pill, Text } from '../../../../components/ui';
 import { formatDateTime } from '../../../../lib/dates';
 import { joinParts } from '../../../../lib/text';
 import { OPERATOR_STATUS_PILLS } from '../../schedule/entryText';
+import { findById } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 export function CustomerBookingRow({ entry }) {
   const navigation = useNavigation();
   const { branches } = useWorkplace();
-  const branch = branches.find(({ id }) => id === entry.branchId);
+  const branch = findById(branches, entry.branchId);
   return (
     <ListRow
       title={entry.serviceName}

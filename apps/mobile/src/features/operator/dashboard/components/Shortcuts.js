@@ -48,7 +48,7 @@ export function Shortcuts({ reportParams }) {
         )}
         {branch && (
           <Shortcut
-            label="นัดต้องย้าย"
+            label="นัดต้องเลื่อน"
             icon="calendar-alert"
             routeName="Conflicts"
             params={{ branchId: branch.id }}

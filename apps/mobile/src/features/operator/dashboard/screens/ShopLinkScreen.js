@@ -19,16 +19,14 @@ import { useWorkplace } from '../../workplace/useWorkplace';
 const QR_CODE_SIZE = 216;
 
 export function ShopLinkScreen() {
-  const { store, branches } = useWorkplace();
+  const { store, hasBookableBranch } = useWorkplace();
   const { url, shareLink } = useShopLink(store);
-  const [svgRef, saving] = useQrCodeSaving('tamnat-shop.png');
+  const [svgRef, saveMutation] = useQrCodeSaving('tamnat-shop.png');
 
   return (
     <Screen title="ลิงก์ร้าน">
       <ScrollBody>
-        {!branches.some(({ isBookable }) => isBookable) && (
-          <Notice tone="warning">ลูกค้าจะจองจากลิงก์นี้ได้เมื่อตั้งค่าร้านครบแล้ว</Notice>
-        )}
+        {!hasBookableBranch && <Notice tone="warning">ลูกค้าจะจองจากลิงก์นี้ได้เมื่อตั้งค่าร้านครบแล้ว</Notice>}
         <GradientCard>
           <Stack align="center" gap="md">
             <Text variant="section" color="onPrimary" align="center">
@@ -47,13 +45,13 @@ export function ShopLinkScreen() {
             </Text>
           </Stack>
         </GradientCard>
-        <PermissionErrorNotice error={saving.error} />
+        <PermissionErrorNotice error={saveMutation.error} />
         <Button
           variant="outline"
           icon="download"
           label="บันทึกรูป QR ไว้พิมพ์"
-          isLoading={saving.isPending}
-          onPress={saving.mutate}
+          isLoading={saveMutation.isPending}
+          onPress={saveMutation.mutate}
         />
         <Card>
           <Row wrap justify="space-between">

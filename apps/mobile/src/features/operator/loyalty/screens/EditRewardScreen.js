@@ -11,8 +11,8 @@ import {
 } from '../../../../components/form';
 import { ListCard, QueryScreen } from '../../../../components/ui';
 import { REWARD_KINDS } from '../../../loyalty/rewards';
+import { SettingsCard } from '../../workplace/components/SettingsCard';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { SettingsCard } from '../components/SettingsCard';
 import { rewardSchema, toFormValues } from '../rewardForm';
 
 const KIND_OPTIONS = Object.entries(REWARD_KINDS).map(([value, kind]) => ({ value, ...kind }));

@@ -8,8 +8,8 @@ import { formatNumber } from '../../../../lib/numbers';
 import { MAX_AMOUNT_BAHT, createIntegerSchema } from '../../../../lib/validation';
 import { LEVELS } from '../../../loyalty/levels';
 import { formatEarningRule } from '../../../loyalty/points';
+import { SettingsCard } from '../../workplace/components/SettingsCard';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { SettingsCard } from '../components/SettingsCard';
 
 const bahtSchema = createIntegerSchema(1, MAX_AMOUNT_BAHT);
 const earningRuleSchema = z.object({

@@ -1,19 +1,10 @@
 import { useRewardsQuery } from '../../../../api/loyalty';
-import {
-  Button,
-  EmptyState,
-  Footer,
-  ListRow,
-  Pill,
-  QueryList,
-  Row,
-  Screen,
-  Text,
-} from '../../../../components/ui';
+import { ListRow, Pill, Row, Screen, Text } from '../../../../components/ui';
 import { joinParts } from '../../../../lib/text';
 import { RewardIcon } from '../../../loyalty/components/RewardIcon';
 import { formatPoints } from '../../../loyalty/points';
 import { formatStock } from '../../../loyalty/rewards';
+import { EditableList } from '../../workplace/components/EditableList';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 function RewardRow({ reward: { title, kind, costPoints, stock, active }, onPress }) {
@@ -39,7 +30,7 @@ export function RewardSetupScreen({ navigation }) {
   const query = useRewardsQuery(storeId);
   return (
     <Screen title="ของรางวัล" updatedAt={query.dataUpdatedAt}>
-      <QueryList
+      <EditableList
         isGrouped
         query={query}
         renderItem={(reward) => (
@@ -48,17 +39,14 @@ export function RewardSetupScreen({ navigation }) {
             onPress={() => navigation.navigate('EditReward', { rewardId: reward.id })}
           />
         )}
-        emptyState={
-          <EmptyState
-            icon="gift-outline"
-            title="ยังไม่มีของรางวัล"
-            message="เพิ่มส่วนลดหรือของแถมให้ลูกค้าแลก"
-          />
-        }
+        emptyStateProps={{
+          icon: 'gift-outline',
+          title: 'ยังไม่มีของรางวัล',
+          message: 'เพิ่มส่วนลดหรือของแถมให้ลูกค้าแลก',
+        }}
+        addLabel="เพิ่มของรางวัล"
+        onAddPress={() => navigation.navigate('EditReward')}
       />
-      <Footer>
-        <Button icon="plus" label="เพิ่มของรางวัล" onPress={() => navigation.navigate('EditReward')} />
-      </Footer>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useLookUpVoucherMutation } from '../../../../api/loyalty';
 import { ErrorNotice, Screen, ScrollBody } from '../../../../components/ui';
+import { SettingsCard } from '../../workplace/components/SettingsCard';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { SettingsCard } from '../components/SettingsCard';
 import { VoucherCodeEntry } from '../components/VoucherCodeEntry';
 import { VoucherResult } from '../components/VoucherResult';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { useReviewsQuery, useSaveReplyMutation } from '../../../../api/reviews';
 import { FormBody, TextField, useSubmitAndGoBack, useZodForm } from '../../../../components/form';
-import { Card, ListCard, Notice, QueryScreen, ScrollBody } from '../../../../components/ui';
+import { Card, EmptyState, ListCard, QueryScreen, ScrollBody } from '../../../../components/ui';
 import { createTextSchema } from '../../../../lib/validation';
 import { ReviewRow } from '../../../reviews/components/ReviewRow';
 import { useWorkplace } from '../../workplace/useWorkplace';
@@ -32,7 +32,7 @@ function ReplyForm({ storeId, review }) {
   );
 }
 
-export function ReviewReplyScreen({ route }) {
+export function ReviewReplyScreen({ navigation, route }) {
   const { storeId } = useWorkplace();
   const query = useReviewsQuery(storeId);
   // After a reload of the mini-app, the list's later pages are no longer loaded.
@@ -44,7 +44,12 @@ export function ReviewReplyScreen({ route }) {
           <ReplyForm storeId={storeId} review={review} />
         ) : (
           <ScrollBody>
-            <Notice>กรุณาเลือกรีวิวนี้อีกครั้งจากหน้ารีวิวของร้าน</Notice>
+            <EmptyState
+              icon="star-outline"
+              title="กรุณาเลือกรีวิวอีกครั้ง"
+              message="เลือกรีวิวที่จะตอบได้จากหน้ารีวิวของร้าน"
+              action={{ label: 'ดูรีวิวของร้าน', onPress: () => navigation.popTo('StoreReviews') }}
+            />
           </ScrollBody>
         )
       }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { ApproveDialog } from './ApproveDialog';
-import { RejectForm } from './RejectForm';
-import { Button, Grid, Sheet, SummaryRow, Text } from '../../../../components/ui';
+import { RejectSheet } from './RejectSheet';
+import { Button, Grid, SummaryRow, Text } from '../../../../components/ui';
 import { TopupStatusNotice } from '../../../wallet/components/TopupStatusNotice';
 
 const MIN_BUTTON_WIDTH = 140;
@@ -35,11 +35,7 @@ export function SlipDecision({ topup }) {
         </>
       )}
       {decision === 'approve' && <ApproveDialog topup={topup} onClose={closeOverlay} />}
-      {decision === 'reject' && (
-        <Sheet title="ไม่อนุมัติสลิป" onClose={closeOverlay}>
-          <RejectForm topup={topup} />
-        </Sheet>
-      )}
+      {decision === 'reject' && <RejectSheet topup={topup} onClose={closeOverlay} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { usePaymentSettingsQuery, useSavePaymentSettingsMutation } from '../../../../api/wallet';
 import { FormBody, TextField, useSubmitAndGoBack, useZodForm } from '../../../../components/form';
 import { QueryScreen } from '../../../../components/ui';
-import { SettingsCard } from '../../loyalty/components/SettingsCard';
+import { SettingsCard } from '../../workplace/components/SettingsCard';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { BankAccountFields } from '../components/BankAccountFields';
 import { TierFields } from '../components/TierFields';

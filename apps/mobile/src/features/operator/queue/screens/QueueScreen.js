@@ -22,9 +22,9 @@ const TITLE = 'คิววันนี้';
 
 function EmptyQueue({ hasFinishedEntries }) {
   const navigation = useNavigation();
-  const { branch, branches } = useWorkplace();
+  const { branch, hasBookableBranch } = useWorkplace();
   if (!branch.isBookable) {
-    return branches.some(({ isBookable }) => isBookable) ? <UnbookableState /> : <SetupChecklist />;
+    return hasBookableBranch ? <UnbookableState /> : <SetupChecklist />;
   }
   if (hasFinishedEntries) {
     return <EmptyState icon="check-all" title="ไม่มีคิวที่รออยู่" message="คิวใหม่จะแสดงที่นี่ทันที" />;

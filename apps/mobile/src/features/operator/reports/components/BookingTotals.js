@@ -17,10 +17,10 @@ export function BookingTotals({ totals }) {
         <SummaryRow isTotal label="การจองทั้งหมด" value={formatNumber(bookingCount)} />
       </Card>
       <Card>
-        <SummaryRow label="มัดจำที่ริบ" value={formatSatang(totals.forfeitedSatang)} />
+        <SummaryRow label="มัดจำที่ไม่คืน" value={formatSatang(totals.forfeitedSatang)} />
         <SummaryRow label="ส่วนลดจากคูปอง" value={formatSatang(totals.discountSatang)} />
         <Divider />
-        <Text variant="caption">ยอดขายหักส่วนลดแล้ว และไม่รวมมัดจำที่ริบ</Text>
+        <Text variant="caption">ยอดขายหักส่วนลดแล้ว และไม่รวมมัดจำที่ไม่คืน</Text>
       </Card>
     </>
   );

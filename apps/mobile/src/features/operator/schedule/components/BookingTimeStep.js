@@ -3,6 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { formatServicePrice } from '../../../../lib/money';
 import { SelectionCard } from '../../../booking/components/SelectionCard';
 import { SlotPicker } from '../../../booking/components/SlotPicker';
+import { findById } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 export function BookingTimeStep({
@@ -13,7 +14,7 @@ export function BookingTimeStep({
   onBack,
 }) {
   const { branch, services, staff } = useWorkplace();
-  const service = services.find(({ id }) => id === serviceId);
+  const service = findById(services, serviceId);
   const isSubmitting = mutation.isPending || mutation.isSuccess;
   usePreventRemove(!isSubmitting, onBack);
   return (
@@ -27,11 +28,7 @@ export function BookingTimeStep({
       error={mutation.error}
       onSubmit={onSubmit}
     >
-      <SelectionCard
-        service={service}
-        staff={staff.find(({ id }) => id === staffId)}
-        onChangePress={onBack}
-      />
+      <SelectionCard service={service} staff={findById(staff, staffId)} onChangePress={onBack} />
     </SlotPicker>
   );
 }

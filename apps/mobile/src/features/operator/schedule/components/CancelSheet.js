@@ -1,49 +1,23 @@
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
-
 import { ChangeConfirmation } from './ChangeConfirmation';
 import { SettlementNotices } from './SettlementNotices';
 import { useBookingActionMutation } from '../../../../api/bookings';
 import { useOperatorBookingQuery } from '../../../../api/schedule';
-import { TextField, useZodForm } from '../../../../components/form';
-import {
-  Button,
-  Chip,
-  ErrorNotice,
-  QuerySection,
-  Row,
-  Sheet,
-  Text,
-} from '../../../../components/ui';
-import { reasonSchema } from '../../../../lib/validation';
+import { Button, ErrorNotice, QuerySection, Sheet, Text } from '../../../../components/ui';
+import { ReasonField, useReasonForm } from '../../workplace/components/ReasonField';
 import { describeEntry } from '../entryText';
 
-const COMMON_REASONS = ['ลูกค้าขอยกเลิก', 'ร้านปิด', 'ผู้ให้บริการไม่ว่าง'];
-
-const schema = z.object({ reason: reasonSchema });
+const COMMON_REASONS = ['ลูกค้าขอยกเลิก', 'จองซ้ำ', 'ผู้ให้บริการไม่ว่าง', 'ร้านปิด'];
 
 function CancelForm({ booking, mutation }) {
-  const { control, setValue, handleSubmit } = useZodForm(schema, { reason: '' });
-  const currentReason = useWatch({ control, name: 'reason' });
+  const form = useReasonForm();
   return (
     <>
-      <TextField
-        control={control}
-        name="reason"
+      <ReasonField
+        control={form.control}
+        commonReasons={COMMON_REASONS}
         label="เหตุผลที่ยกเลิก"
-        hint={booking.customerId && 'ลูกค้าจะเห็นข้อความนี้'}
-        placeholder="พิมพ์เอง หรือเลือกด้านล่าง"
+        hint={booking.customerId && 'ลูกค้าจะเห็นเหตุผลนี้'}
       />
-      <Row wrap role="radiogroup" aria-label="เหตุผลที่ใช้บ่อย">
-        {COMMON_REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            isSelected={reason === currentReason}
-            onPress={() => setValue('reason', reason, { shouldValidate: true })}
-          />
-        ))}
-      </Row>
       <SettlementNotices
         booking={booking}
         forfeitSatang={booking.customerId ? 0 : booking.heldSatang}
@@ -55,7 +29,7 @@ function CancelForm({ booking, mutation }) {
         variant="danger"
         label="ยืนยันการยกเลิก"
         isLoading={mutation.isPending}
-        onPress={handleSubmit((body) => mutation.mutate(body))}
+        onPress={form.handleSubmit((body) => mutation.mutate(body))}
       />
     </>
   );

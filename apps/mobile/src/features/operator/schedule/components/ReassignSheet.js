@@ -18,6 +18,7 @@ import {
 import { joinParts } from '../../../../lib/text';
 import { listQualifiedStaff } from '../../../booking/shopSelection';
 import { isSlotError } from '../../../booking/statuses';
+import { findById } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { describeEntry } from '../entryText';
 import { isStaffFree } from '../timeline';
@@ -30,7 +31,7 @@ function StaffChoice({ entry, schedule, mutation }) {
   if (freeStaff.length === 0) {
     return <Notice tone="warning">ไม่มีผู้ให้บริการคนอื่นที่ทำบริการนี้และว่างในเวลานี้</Notice>;
   }
-  const selectedStaff = freeStaff.find(({ id }) => id === staffId) ?? freeStaff[0];
+  const selectedStaff = findById(freeStaff, staffId) ?? freeStaff[0];
   return (
     <>
       <RowGroup>

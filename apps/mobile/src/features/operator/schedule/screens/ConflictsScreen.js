@@ -10,6 +10,7 @@ import {
   Screen,
   SectionHeader,
 } from '../../../../components/ui';
+import { findById } from '../../workplace/catalog';
 import { RowButton } from '../../workplace/components/RowButton';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { BookingOverlay } from '../components/BookingOverlay';
@@ -38,7 +39,7 @@ function ConflictCard({ entry, onOpen }) {
 
 export function ConflictsScreen({ navigation, route }) {
   const { branchId } = route.params;
-  const branch = useWorkplace().branches.find(({ id }) => id === branchId);
+  const branch = findById(useWorkplace().branches, branchId);
   const query = useConflictsQuery(branchId);
   const [overlay, setOverlay] = useState(null);
   return (

@@ -1,19 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { useStoreSetupQuery } from '../../../../api/stores';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  Footer,
-  ListRow,
-  Pill,
-  QueryList,
-  Row,
-} from '../../../../components/ui';
+import { Avatar, ListRow, Pill, Row } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
+import { sortActiveFirst } from '../../workplace/catalog';
+import { EditableList } from '../../workplace/components/EditableList';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { sortActiveFirst } from '../catalog';
 
 /** A branch, service or staff member. `warning` says why an active `row` can't be booked. */
 export function CatalogRow({ row, icon, warning, children, ...props }) {
@@ -35,36 +27,13 @@ export function CatalogRow({ row, icon, warning, children, ...props }) {
   );
 }
 
-/** A screen's body and footer: the rows that `selectRows` takes from the `StoreSetup`, and an add button. */
-export function CatalogList({
-  selectRows,
-  renderRow,
-  header,
-  emptyStateProps,
-  addLabel,
-  onAddPress,
-}) {
+/** An `EditableList` of the rows that `selectRows` takes from the `StoreSetup`. */
+export function CatalogList({ selectRows, ...listProps }) {
   const { storeId } = useWorkplace();
   const query = useStoreSetupQuery(storeId, {
     select: (setup) => sortActiveFirst(selectRows(setup)),
   });
-  const addAction = { label: addLabel, icon: 'plus', onPress: onAddPress };
-  return (
-    <>
-      <QueryList
-        isGrouped
-        query={query}
-        header={header}
-        renderItem={renderRow}
-        emptyState={<EmptyState {...emptyStateProps} action={addAction} />}
-      />
-      {query.data?.length > 0 && (
-        <Footer>
-          <Button {...addAction} />
-        </Footer>
-      )}
-    </>
-  );
+  return <EditableList isGrouped query={query} {...listProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Avatar, Card, ListRow, Pill, Row, RowGroup, Stack, Text } from '../../../../components/ui';
+import { isActive } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { isActive } from '../catalog';
 
 /** A task leads to its first-run step, or to the list if its rows exist and only need changing. */
 function listTasks({ branches, services, staff }) {
@@ -39,7 +39,7 @@ function listTasks({ branches, services, staff }) {
 export function SetupChecklist() {
   const navigation = useNavigation();
   const workplace = useWorkplace();
-  if (workplace.branches.some(({ isBookable }) => isBookable)) {
+  if (workplace.hasBookableBranch) {
     return null;
   }
 

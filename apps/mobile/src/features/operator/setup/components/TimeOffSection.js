@@ -10,7 +10,7 @@ import {
   QuerySection,
   SectionHeader,
 } from '../../../../components/ui';
-import { findById } from '../catalog';
+import { findById } from '../../workplace/catalog';
 import { formatTimeOff } from '../timeOff';
 
 /** `name` is undefined until the setup of a staff member added on another device has been refetched. */

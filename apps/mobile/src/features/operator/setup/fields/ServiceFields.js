@@ -2,7 +2,7 @@ import { CheckboxListField } from './CheckboxListField';
 import { MinutesField } from './MinutesField';
 import { SwitchField, TextField } from '../../../../components/form';
 import { Avatar, Card, Stack } from '../../../../components/ui';
-import { isActive, listBranchStaff } from '../catalog';
+import { isActive, listBranchStaff } from '../../workplace/catalog';
 
 const BUFFER_MINUTE_COUNTS = [0, 5, 10, 15, 20, 30, 45, 60];
 

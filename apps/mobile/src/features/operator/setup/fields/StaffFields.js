@@ -6,7 +6,7 @@ import { WeekdayPicker } from './WeekdayPicker';
 import { Field, SelectField, TextField } from '../../../../components/form';
 import { Card, Text } from '../../../../components/ui';
 import { describeService } from '../../../booking/shopSelection';
-import { findById, isActive } from '../catalog';
+import { findById, isActive } from '../../workplace/catalog';
 
 /** A saved staff member's branch is fixed, because their bookings belong to it. */
 function BranchField({ control, branches, staffMember }) {

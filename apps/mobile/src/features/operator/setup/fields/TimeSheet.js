@@ -30,12 +30,14 @@ export function TimeSheet({ title, value, onChange, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <Field label="ชั่วโมง">
-        <Grid minColumnWidth={sizes.header}>
+        <Grid role="radiogroup" minColumnWidth={sizes.header}>
           {HOURS.map((hour) => renderChip(hour, `${hour}:${selectedMinute}`))}
         </Grid>
       </Field>
       <Field label="นาที">
-        <Row>{MINUTES.map((minute) => renderChip(`:${minute}`, `${selectedHour}:${minute}`))}</Row>
+        <Row role="radiogroup">
+          {MINUTES.map((minute) => renderChip(`:${minute}`, `${selectedHour}:${minute}`))}
+        </Row>
       </Field>
       <Button label={`เลือก ${time} น.`} onPress={handleConfirmPress} />
     </Sheet>

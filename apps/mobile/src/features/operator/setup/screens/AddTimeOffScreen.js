@@ -1,7 +1,7 @@
 import { useCreateTimeOffMutation } from '../../../../api/timeOff';
 import { Screen } from '../../../../components/ui';
+import { findById, isActive, listBranchStaff } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { findById, isActive, listBranchStaff } from '../catalog';
 import { EditForm } from '../components/EditForm';
 import { TimeOffFields } from '../fields/TimeOffFields';
 import { getTimeOffValues } from '../formValues';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useTimeOffQuery } from '../../../../api/timeOff';
 import { Screen, ScrollBody } from '../../../../components/ui';
+import { findById, isActive, listBranchStaff } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { findById, isActive, listBranchStaff } from '../catalog';
 import { BranchFilter } from '../components/BranchFilter';
 import { ClosedDateSection } from '../components/ClosedDateSection';
 import { BranchGate } from '../components/SetupGates';

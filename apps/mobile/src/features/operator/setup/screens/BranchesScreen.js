@@ -18,7 +18,7 @@ export function BranchesScreen({ navigation }) {
     <Screen title="สาขา">
       <CatalogList
         selectRows={({ branches }) => branches}
-        renderRow={renderBranch}
+        renderItem={renderBranch}
         emptyStateProps={{
           icon: 'map-marker-outline',
           title: 'ยังไม่มีสาขา',

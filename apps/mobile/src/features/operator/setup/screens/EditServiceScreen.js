@@ -1,7 +1,7 @@
 import { useSaveServiceMutation } from '../../../../api/stores';
 import { Screen } from '../../../../components/ui';
+import { findById, listPerformers } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { findById, listPerformers } from '../catalog';
 import { EditForm } from '../components/EditForm';
 import { ActiveField } from '../fields/ActiveField';
 import { ServiceFields } from '../fields/ServiceFields';

@@ -1,7 +1,7 @@
 import { useSaveStaffMutation } from '../../../../api/stores';
 import { Screen } from '../../../../components/ui';
+import { findById } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { findById } from '../catalog';
 import { EditForm } from '../components/EditForm';
 import { StaffFormGate } from '../components/SetupGates';
 import { ActiveField } from '../fields/ActiveField';

@@ -1,7 +1,7 @@
 import { Screen } from '../../../../components/ui';
 import { describeService } from '../../../booking/shopSelection';
+import { isActive, listPerformers } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { isActive, listPerformers } from '../catalog';
 import { CatalogList, CatalogRow } from '../components/CatalogList';
 
 export function ServicesScreen({ navigation }) {
@@ -19,7 +19,7 @@ export function ServicesScreen({ navigation }) {
     <Screen title="บริการ">
       <CatalogList
         selectRows={({ services }) => services}
-        renderRow={renderService}
+        renderItem={renderService}
         emptyStateProps={{
           icon: 'tag-outline',
           title: 'ยังไม่มีบริการ',

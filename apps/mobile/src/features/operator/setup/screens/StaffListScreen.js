@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { Screen } from '../../../../components/ui';
 import { joinParts } from '../../../../lib/text';
+import { listBranchStaff } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { listBranchStaff } from '../catalog';
 import { BranchFilter } from '../components/BranchFilter';
 import { CatalogList, CatalogRow } from '../components/CatalogList';
 import { formatWeekdays } from '../hours';
@@ -40,7 +40,7 @@ export function StaffListScreen({ navigation }) {
           )
         }
         selectRows={({ staff }) => listBranchStaff(staff, branchId)}
-        renderRow={renderStaffMember}
+        renderItem={renderStaffMember}
         emptyStateProps={{
           icon: 'account-outline',
           title: 'ยังไม่มีผู้ให้บริการ',

@@ -72,7 +72,7 @@ export function StoreReadyScreen({ route }) {
         <Notice icon="lightbulb-outline">เพิ่มบริการ เชิญทีมงาน และแชร์ลิงก์จองให้ลูกค้าได้ที่แท็บ “ร้าน”</Notice>
       </ScrollBody>
       <Footer>
-        <Button label="เข้าสู่โหมดร้าน" onPress={() => enterOperatorMode({ storeId })} />
+        <Button label="เข้าโหมดร้าน" onPress={() => enterOperatorMode({ storeId })} />
       </Footer>
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
 } from '../../../../components/ui';
 import { useOperatorSelectionStore } from '../../../../state/operatorSelection';
 import { useModeSwitch } from '../../../auth/useModeSwitch';
+import { findById, isActive } from '../catalog';
 import { WorkplaceContext } from '../useWorkplace';
 
 // Polling advances `businessDate` overnight, and brings the changes made on other devices.
@@ -39,13 +40,15 @@ function WorkplaceProvider({ storeId, children }) {
   if (!setup) {
     return renderPlaceholder(query);
   }
-  const defaultBranch = setup.branches.find(({ active }) => active) ?? setup.branches[0];
-  const branch = setup.branches.find(({ id }) => id === branchId) ?? defaultBranch;
-  return (
-    <WorkplaceContext value={{ ...setup, storeId, branch, isOwner: setup.role === 'owner' }}>
-      {children}
-    </WorkplaceContext>
-  );
+  const { branches, role } = setup;
+  const workplace = {
+    ...setup,
+    storeId,
+    branch: findById(branches, branchId) ?? branches.find(isActive) ?? branches[0],
+    isOwner: role === 'owner',
+    hasBookableBranch: branches.some(({ isBookable }) => isBookable),
+  };
+  return <WorkplaceContext value={workplace}>{children}</WorkplaceContext>;
 }
 
 /** Provides `useWorkplace` to `children`, or explains why the user has no store to work in. */
