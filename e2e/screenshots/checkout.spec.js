@@ -1,4 +1,4 @@
-import { captureScreen, tapButton, waitForText } from './capture';
+import { captureScreen, failRequests, tapButton, waitForText } from './capture';
 import { createShop } from '../support/factories';
 import { createGuestBooking } from '../support/frontDesk';
 
@@ -66,4 +66,11 @@ captureScreen('checkout-receipt', async ({ page, openApp }) => {
   await tapButton(page, 'ยืนยันรับเงิน');
   await tapButton(page, 'ดูใบเสร็จ');
   await waitForText(page, 'รวม');
+});
+
+captureScreen('checkout-error', async ({ page, openApp }) => {
+  await failRequests(page, /checkout-quote/);
+  await openApp('/Operator/OperatorTabs/Queue', 'owner');
+  await tapButton(page, 'เสร็จสิ้นและคิดเงิน');
+  await waitForText(page, 'โหลดข้อมูลไม่สำเร็จ');
 });

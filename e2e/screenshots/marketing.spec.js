@@ -44,6 +44,12 @@ captureScreen('promotion-edit', async ({ page, openApp }) => {
   await waitForText(page, 'ตัวอย่างที่ลูกค้าเห็น');
 });
 
+captureScreen('promotion-preview', async ({ page, openApp }) => {
+  await openApp(COMPOSER_PATH, 'owner');
+  await page.getByLabel('ชื่อโปรโมชัน').fill('ทำสีผมวันธรรมดา ลด 15%');
+  await page.getByText('ลูกค้าที่กดหัวใจ').scrollIntoViewIfNeeded();
+});
+
 captureScreen('promotion-invalid', async ({ page, openApp }) => {
   await openApp(COMPOSER_PATH, 'owner');
   await tapButton(page, 'เผยแพร่โปรโมชัน');
@@ -69,4 +75,9 @@ captureScreen('store-reviews-reply', async ({ page, openApp }) => {
   await openApp(REVIEWS_PATH, 'owner');
   await tapButton(page, 'ตอบกลับ');
   await waitForText(page, 'คำตอบของร้าน');
+});
+
+captureScreen('store-reviews-reply-not-loaded', async ({ page, openApp }) => {
+  await openApp('/Operator/ReviewReply?reviewId=unknown', 'owner');
+  await waitForText(page, 'กรุณาเลือกรีวิวอีกครั้ง');
 });

@@ -68,3 +68,12 @@ captureBooking('operator-booking-reassign-none', async ({ page, openBooking }) =
   await tapButton(page, 'เปลี่ยนผู้ให้บริการ');
   await waitForText(page, 'ไม่มีผู้ให้บริการคนอื่น');
 });
+
+captureScreen('operator-booking-no-show', async ({ page, openApp }) => {
+  await openApp('/Operator/OperatorTabs/Queue', 'owner');
+  await tapButton(page, 'คุณนิด');
+  await waitForText(page, 'รายละเอียดนัด');
+  await tapButton(page, 'ไม่มาตามนัด');
+  await tapButton(page, 'ยืนยันว่าไม่มา');
+  await waitForText(page, 'บันทึกว่าไม่มาตามนัดแล้ว');
+});

@@ -47,6 +47,11 @@ captureScreen('slips-error', async ({ page, openApp }) => {
 
 captureScreen('slip-review', ({ page, openApp }) => openPendingSlip(page, openApp));
 
+captureScreen('slip-review-full-screen', async ({ page, openApp }) => {
+  await openPendingSlip(page, openApp);
+  await tapButton(page, 'ดูสลิปเต็มจอ');
+});
+
 captureScreen('slip-review-approve', async ({ page, openApp }) => {
   await openPendingSlip(page, openApp);
   await tapButton(page, /^อนุมัติ$/);

@@ -1,7 +1,9 @@
 import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
+import { scrollToText } from './scrolling';
 import { createShop, createUser } from '../support/factories';
 import { checkInBooking, createGuestBooking } from '../support/frontDesk';
 import { parseTime } from '../support/server';
+import { createVisit } from '../support/walletFactories';
 
 const QUEUE_PATH = '/Operator/OperatorTabs/Queue';
 const QUEUE_REQUEST = '**/branches/*/queue';
@@ -13,7 +15,7 @@ captureScreen('queue', async ({ page, openApp }) => {
 
 captureScreen('queue-scrolled', async ({ page, openApp }) => {
   await openApp(QUEUE_PATH, 'owner');
-  await page.getByText('คุณจูน').evaluate((element) => element.scrollIntoView());
+  await scrollToText(page, 'คุณจูน');
   await waitForText(page, 'จบแล้ววันนี้');
 });
 
@@ -80,4 +82,12 @@ captureScreen('queue-error', async ({ page, openApp }) => {
   await failRequests(page, QUEUE_REQUEST);
   await openApp(QUEUE_PATH, 'owner');
   await waitForText(page, 'ลองอีกครั้ง');
+});
+
+captureScreen('queue-finished', async ({ page, openApp, server }) => {
+  const shop = await createShop(server);
+  const customer = await createUser(server, 'น้ำผึ้งพระจันทร์ กตัญญูวงศ์ไพบูลย์');
+  await createVisit(customer, shop, { start: parseTime('15:00'), paidSatang: 50_000 });
+  await openApp(QUEUE_PATH, shop.owner.login);
+  await waitForText(page, 'ไม่มีคิวที่รออยู่');
 });

@@ -23,6 +23,12 @@ captureScreen('reports-methods', async ({ page, openApp }) => {
   await scrollToText(page, 'ที่มาของยอดขาย');
 });
 
+captureScreen('reports-bookings', async ({ page, openApp }) => {
+  await openApp(REPORTS_PATH, 'owner');
+  await waitForText(page, '% ของยอดขาย');
+  await scrollToText(page, 'การจอง');
+});
+
 captureScreen('reports-statement', async ({ page, openApp }) => {
   await openApp(REPORTS_PATH, 'owner');
   await waitForText(page, 'ยอดยกมา');

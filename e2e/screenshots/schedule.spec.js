@@ -64,6 +64,13 @@ captureScreen('schedule-new-store', async ({ page, openApp, server }) => {
   await waitForText(page, 'ยังรับจองไม่ได้');
 });
 
+captureScreen('schedule-offline', async ({ page, context, openApp }) => {
+  await openApp(SCHEDULE_PATH, 'owner');
+  await waitForText(page, 'คุณแพร');
+  await context.setOffline(true);
+  await waitForText(page, 'ไม่มีอินเทอร์เน็ต');
+});
+
 captureScreen('schedule-loading', async ({ page, openApp }) => {
   await stallRequests(page, SCHEDULE_REQUEST);
   await openApp(SCHEDULE_PATH, 'owner');
@@ -113,4 +120,10 @@ captureScreen('add-booking-time', async ({ page, openApp, seed }) => {
   await tapButton(page, 'ทำสีผม', 'radio');
   await tapButton(page, 'เลือกวันและเวลา');
   await tapButton(page, '11:00', 'radio');
+});
+
+captureScreen('add-booking-services', async ({ page, openApp }) => {
+  await openApp('/Operator/AddBooking', 'owner');
+  await tapButton(page, 'เลือกบริการ');
+  await waitForText(page, 'ทำสีผม');
 });

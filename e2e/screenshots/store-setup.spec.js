@@ -1,8 +1,7 @@
 import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
+import { scrollToText } from './scrolling';
 
 const UPLOAD_URL = /\/media\?purpose=photo/;
-
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 async function pickPhoto(page) {
   await tapButton(page, 'เพิ่มรูป');
@@ -76,7 +75,7 @@ captureScreen('edit-branch-hours', async ({ page, openApp, seed }) => {
   }));
   await seed.owner.put(`/branches/${seed.branch.id}`, { ...seed.branch, hours });
   await openApp(`/Operator/EditBranch?branchId=${seed.branch.id}`, 'owner');
-  await scrollToTop(page.getByText('เวลาเปิด-ปิด'));
+  await scrollToText(page, 'เวลาเปิด-ปิด');
 });
 
 captureScreen('edit-branch-hours-invalid', async ({ page, openApp, seed }) => {
@@ -111,7 +110,7 @@ captureScreen('edit-service', async ({ page, openApp, seed }) => {
 
 captureScreen('edit-service-staff', async ({ page, openApp, seed }) => {
   await openApp(`/Operator/EditService?serviceId=${seed.services[2].id}`, 'owner');
-  await scrollToTop(page.getByText('ใครทำบริการนี้'));
+  await scrollToText(page, 'ใครทำบริการนี้');
 });
 
 captureScreen('edit-service-invalid', async ({ page, openApp }) => {
@@ -132,5 +131,12 @@ captureScreen('edit-staff', async ({ page, openApp, seed }) => {
 
 captureScreen('edit-staff-portfolio', async ({ page, openApp, seed }) => {
   await openApp(`/Operator/EditStaff?staffId=${seed.staff[0].id}`, 'owner');
-  await scrollToTop(page.getByText('รูปผลงาน'));
+  await scrollToText(page, 'รูปผลงาน (ไม่บังคับ)');
+});
+
+captureScreen('edit-staff-invalid', async ({ page, openApp }) => {
+  await openApp('/Operator/EditStaff', 'owner');
+  await tapButton(page, 'ล้างที่เลือก');
+  await tapButton(page, 'บันทึก');
+  await waitForText(page, 'กรุณากรอกชื่อผู้ให้บริการ');
 });

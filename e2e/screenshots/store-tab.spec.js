@@ -64,6 +64,11 @@ captureScreen('store-closure-blocked', async ({ page, openApp }) => {
   await waitForText(page, 'ต้องจัดการก่อนปิดร้าน');
 });
 
+captureScreen('store-closure', async ({ page, openApp, server }) => {
+  await openApp('/Operator/CloseStore', (await createShop(server)).owner.login);
+  await waitForText(page, 'ปิดร้านนี้');
+});
+
 captureScreen('store-closure-dialog', async ({ page, openApp, server }) => {
   await openApp('/Operator/CloseStore', (await createShop(server)).owner.login);
   await tapButton(page, 'ปิดร้านนี้');

@@ -37,3 +37,14 @@ captureScreen('join-store-refused', async ({ page, openApp }) => {
   await tapButton(page, 'เข้าร่วม');
   await waitForText(page, 'รหัสเชิญไม่ถูกต้อง');
 });
+
+captureScreen('workplace-revoked', async ({ page, openApp }) => {
+  await openApp('/Operator/OperatorTabs/Queue', 'customer');
+  await waitForText(page, 'ร้านอาจปิดไปแล้ว');
+});
+
+captureScreen('workplace-error', async ({ page, openApp }) => {
+  await failRequests(page, '**/stores/*/setup');
+  await openApp('/Operator/OperatorTabs/Queue', 'owner');
+  await waitForText(page, 'โหลดข้อมูลไม่สำเร็จ');
+});
