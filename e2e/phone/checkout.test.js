@@ -9,6 +9,7 @@ import {
   createBookedShop,
   createGuestBooking,
 } from '../support/frontDesk';
+import { createReward, redeemReward } from '../support/walletFactories';
 import { fillField, pressButton, pressTab } from './support/actions';
 import { launchApp, server } from './support/app';
 
@@ -43,17 +44,9 @@ function adjustAccount({ shop, customer }, resource, fields) {
 }
 
 async function createVoucher({ shop, customer }, discountBaht) {
-  const reward = await shop.owner.post(`/stores/${shop.store.id}/rewards`, {
-    title: 'ส่วนลดสมาชิก',
-    costPoints: 10,
-    kind: 'discount_baht',
-    value: discountBaht,
-  });
+  const reward = await createReward(shop, { costPoints: 10, value: discountBaht });
   await adjustAccount({ shop, customer }, 'points-adjustments', { delta: 10 });
-  return customer.post(`/me/stores/${shop.store.id}/vouchers`, {
-    requestId: randomUUID(),
-    rewardId: reward.id,
-  });
+  return redeemReward(customer, shop, reward);
 }
 
 test('the wallet and a transfer pay what the deposit leaves due', async () => {

@@ -8,8 +8,9 @@ import {
   redeemReward,
   saveLoyaltySettings,
 } from '../support/walletFactories';
-import { fillField, pressButton, pressRadio, pressTab } from './support/actions';
-import { launchApp, server } from './support/app';
+import { fillField, pressButton, pressRadio } from './support/actions';
+import { server } from './support/app';
+import { openShortcut } from './support/storeTab';
 
 const ITEM_REWARD = { title: 'เซรั่มบำรุงผม', kind: 'item', value: 0, stock: 5 };
 
@@ -20,12 +21,6 @@ beforeEach(async () => {
   await saveLoyaltySettings(shop);
 });
 
-async function openStoreShortcut(label, adapters) {
-  launchApp({ user: shop.owner, isOperatorMode: true, adapters });
-  await pressTab('ร้าน');
-  await pressButton(label);
-}
-
 async function createVoucher(reward) {
   const customer = await createUser(server);
   await createVisit(customer, shop, { paidSatang: 100_000 });
@@ -34,7 +29,7 @@ async function createVoucher(reward) {
 
 describe('loyalty settings', () => {
   test('the earning rule is saved as points per baht amount', async () => {
-    await openStoreShortcut('แต้มสมาชิก');
+    await openShortcut(shop.owner, 'แต้มสมาชิก');
     await fillField('ลูกค้าได้รับ', '2');
     await fillField('ทุกยอดจ่าย', '25');
 
@@ -46,7 +41,7 @@ describe('loyalty settings', () => {
   });
 
   test("Platinum's threshold must be above Gold's", async () => {
-    await openStoreShortcut('แต้มสมาชิก');
+    await openShortcut(shop.owner, 'แต้มสมาชิก');
     await fillField('เป็นแพลทินัมเมื่อใช้บริการครบ', '2000');
 
     await pressButton('บันทึก');
@@ -57,7 +52,7 @@ describe('loyalty settings', () => {
 
 describe('reward setup', () => {
   test('a new item is listed with its cost and stock', async () => {
-    await openStoreShortcut('ของรางวัล');
+    await openShortcut(shop.owner, 'ของรางวัล');
     await pressButton('เพิ่มของรางวัล');
     await pressButton('ส่วนลดเป็นบาท');
     await pressRadio('สินค้าหรือของแถม');
@@ -72,7 +67,7 @@ describe('reward setup', () => {
 
   test('saving does not restore stock that was redeemed while the form was open', async () => {
     const reward = await createReward(shop, ITEM_REWARD);
-    await openStoreShortcut('ของรางวัล');
+    await openShortcut(shop.owner, 'ของรางวัล');
     await pressButton('เซรั่มบำรุงผม');
     await fillField('แต้มที่ใช้แลก', '120');
     await createVoucher(reward);
@@ -84,7 +79,7 @@ describe('reward setup', () => {
 
   test('clearing the stock makes it unlimited', async () => {
     await createReward(shop, ITEM_REWARD);
-    await openStoreShortcut('ของรางวัล');
+    await openShortcut(shop.owner, 'ของรางวัล');
     await pressButton('เซรั่มบำรุงผม');
     await fillField('จำนวนที่เหลือให้แลก', '');
 
@@ -99,7 +94,7 @@ describe('reward setup', () => {
 
 describe('voucher scan', () => {
   async function lookUpCode(code) {
-    await openStoreShortcut('สแกนคูปอง');
+    await openShortcut(shop.owner, 'สแกนคูปอง');
     await fillField('รหัสคูปอง', code);
     await pressButton('ตรวจสอบคูปอง');
   }
@@ -107,7 +102,7 @@ describe('voucher scan', () => {
   test('handing over a scanned item uses its voucher', async () => {
     const { code } = await createVoucher(await createReward(shop, ITEM_REWARD));
     const QrScanner = ({ onScan }) => <Button title="scan" onPress={() => onScan(code)} />;
-    await openStoreShortcut('สแกนคูปอง', { QrScanner });
+    await openShortcut(shop.owner, 'สแกนคูปอง', { adapters: { QrScanner } });
     await pressButton('สแกน QR คูปอง');
     await pressButton(/scan/i);
 

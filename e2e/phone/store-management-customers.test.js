@@ -67,7 +67,7 @@ test('booking for a customer opens the form with them chosen', async () => {
 
   await pressButton('จองให้ลูกค้า');
 
-  expect(await screen.findByRole('heading', { name: /^เพิ่ม/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'เพิ่มนัด' })).toBeOnTheScreen();
   expect(await screen.findByText(/คุณมะลิ/)).toBeOnTheScreen();
 });
 

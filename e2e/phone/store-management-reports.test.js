@@ -1,10 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildHours, createShop, createUser, creditWallet } from '../support/factories';
+import { parseTime } from '../support/server';
 import { pressButton, pressRadio, pressTab } from './support/actions';
 import { server, setTime } from './support/app';
-import { createSale, openShortcut, openStoreTab, selectDateRange } from './support/storeTab';
-import { parseTime } from '../support/server';
+import {
+  createBranch,
+  createSale,
+  openShortcut,
+  openStoreTab,
+  selectDateRange,
+} from './support/storeTab';
 
 let shop;
 let customer;
@@ -66,16 +72,7 @@ test('a custom range includes its first and last dates only', async () => {
 });
 
 test('the report keeps the branch chosen on the Store tab', async () => {
-  const { address, phone, hours, slotMinutes, lat, lng } = shop.branch;
-  await shop.owner.post(`/stores/${shop.store.id}/branches`, {
-    name: 'สาขาอารีย์',
-    address,
-    phone,
-    hours,
-    slotMinutes,
-    lat,
-    lng,
-  });
+  await createBranch(shop, 'สาขาอารีย์');
   await openStoreTab(shop.owner);
   await pressButton('ทุกสาขา · 7 วันล่าสุด');
   await pressRadio('สาขาอารีย์');

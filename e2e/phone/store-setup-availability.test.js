@@ -8,16 +8,11 @@ import {
   saveForm,
   selectHour,
 } from './support/storeSetup';
+import { selectDateRange } from './support/storeTab';
 
 const BOOKED_DATE = 'ศุกร์ 15 ม.ค. 2570';
 const MONDAY = 'จันทร์ 18 ม.ค. 2570';
 const WEDNESDAY = 'พุธ 20 ม.ค. 2570';
-
-async function selectDateRange(firstDate, lastDate) {
-  await pressButton(firstDate, 'checkbox');
-  await pressButton(lastDate, 'checkbox');
-  await pressButton(/^เลือก \d/);
-}
 
 async function addClosedDates(firstDate, lastDate) {
   await pressButton('เพิ่มวันหยุด');

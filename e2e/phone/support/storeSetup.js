@@ -1,16 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressRadio, pressTab } from './actions';
-import { launchApp, server } from './app';
-import { createBooking, createShop, createUser } from '../../support/factories';
+import { pressButton, pressRadio } from './actions';
+import { server } from './app';
+import { openShortcut } from './storeTab';
+import { createBookedShop } from '../../support/frontDesk';
 
 /** Opens a setup screen as the owner of a new shop that has a booking at 14:00. Returns the shop. */
 export async function openSetupScreen(shortcutLabel) {
-  const shop = await createShop(server);
-  await createBooking(await createUser(server), shop);
-  launchApp({ user: shop.owner, isOperatorMode: true });
-  await pressTab('ร้าน');
-  await pressButton(shortcutLabel);
+  const { shop } = await createBookedShop(server);
+  await openShortcut(shop.owner, shortcutLabel);
   return shop;
 }
 

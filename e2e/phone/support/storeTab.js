@@ -7,16 +7,16 @@ import { createBooking, createUser } from '../../support/factories';
 import { callBooking, checkInBooking } from '../../support/frontDesk';
 import { TEST_DATE, parseTime } from '../../support/server';
 
-/** Returns the app's adapters. */
-export async function openStoreTab(operator) {
-  const adapters = launchApp({ user: operator, isOperatorMode: true });
+/** Takes the `options` of `launchApp`, and returns the app's adapters. */
+export async function openStoreTab(operator, options) {
+  const adapters = launchApp({ user: operator, isOperatorMode: true, ...options });
   await pressTab('ร้าน');
   return adapters;
 }
 
-/** Returns the app's adapters. */
-export async function openShortcut(operator, label) {
-  const adapters = await openStoreTab(operator);
+/** Like `openStoreTab`, and then presses the button with `label`. */
+export async function openShortcut(operator, label, options) {
+  const adapters = await openStoreTab(operator, options);
   await pressButton(label);
   return adapters;
 }
@@ -26,6 +26,9 @@ export async function selectDateRange(firstDateLabel, lastDateLabel) {
   await pressButton(lastDateLabel, 'checkbox');
   await pressButton(/^เลือก \d/);
 }
+
+export const createBranch = (shop, name) =>
+  shop.owner.post(`/stores/${shop.store.id}/branches`, { ...shop.branch, name });
 
 export async function createStaffOperator(shop) {
   const operator = await createUser(server, 'ฝน', '0823456789');
