@@ -3,6 +3,7 @@ function createPhoneProjects({ setupFilesAfterEnv = [], ...options } = {}) {
   return ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.js$'] : [],
     testEnvironment: require.resolve('./environment'),
     resolver: 'react-native-worklets/jest/resolver.js',
     // As in Metro, the bottom sheet's worklets must be compiled from its source.

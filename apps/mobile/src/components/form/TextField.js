@@ -24,6 +24,8 @@ export function TextField({
       <Input
         ref={ref}
         aria-label={label}
+        // iOS scrolls a multiline input above the keyboard only if it does not scroll itself.
+        scrollEnabled={!props.multiline}
         hasError={Boolean(error)}
         trailing={unit && <Text color="secondaryText">{unit}</Text>}
         value={formatText(value)}

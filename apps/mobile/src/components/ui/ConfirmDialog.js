@@ -21,7 +21,7 @@ export function ConfirmDialog({
   children,
 }) {
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={() => !mutation?.isPending && onClose()}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
         <Card padding="xl" gap="md" style={styles.dialog}>
           <Text role="heading" variant="title">

@@ -32,7 +32,8 @@ export function SwitchRow({ value, onChange, disabled, ...props }) {
     <ListRow
       trailing={
         <Switch
-          aria-label={props.title}
+          // The native switch ignores aria-label.
+          accessibilityLabel={props.title}
           value={value}
           disabled={disabled}
           onValueChange={onChange}

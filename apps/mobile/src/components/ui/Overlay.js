@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -21,18 +21,22 @@ export function OverlayHost({ children }) {
   );
 }
 
+/** Subscribes once, because the latest subscription is called first and must be the top overlay's. */
 function useAndroidBackButton(onPress) {
   const isFocused = useIsFocused();
+  const handleBackPress = useEffectEvent(() => {
+    if (isFocused) {
+      onPress();
+    }
+    return isFocused;
+  });
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) {
+    if (Platform.OS !== 'android') {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, [isFocused, onPress]);
+  }, []);
 }
 
 /**
@@ -50,7 +54,13 @@ export function Overlay({ label, onClose, children }) {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={onClose}
+      >
         {children}
       </View>
     </Portal>

@@ -14,7 +14,12 @@ import { colors, spacing } from '../../theme';
 export function Screen({ title, actions, header, updatedAt, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset that `Footer` and `ScrollBody` add.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       <OfflineBanner updatedAt={updatedAt} />
       {header ?? <StackHeader title={title} actions={actions} />}
       {children}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { Row } from './Stack';
@@ -9,39 +9,43 @@ import { radii, sizes, spacing } from '../../theme';
 
 const TOAST_DURATION_MS = 5000;
 
-/** Displays what `showToast` was last called with. */
-export function Toast() {
-  const toast = useToastStore((state) => state.toast);
-  if (!toast) {
-    return null;
-  }
-
+function ToastBar({ message, action }) {
   function handleActionPress() {
     hideToast();
-    toast.action.onPress();
+    action.onPress();
   }
 
   return (
     <Snackbar
-      key={toast.message}
       visible
       duration={TOAST_DURATION_MS}
+      wrapperStyle={styles.wrapper}
       style={styles.toast}
       onDismiss={hideToast}
     >
       <Row gap="lg">
         <Text grow color="onPrimary" numberOfLines={4}>
-          {toast.message}
+          {message}
         </Text>
-        {toast.action && (
-          <TextLink label={toast.action.label} color="action" onPress={handleActionPress} />
-        )}
+        {action && <TextLink label={action.label} color="action" onPress={handleActionPress} />}
       </Row>
     </Snackbar>
   );
 }
 
+/** Displays what `showToast` was last called with, above the keyboard if that is open. */
+export function Toast() {
+  const toast = useToastStore((state) => state.toast);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+      {toast && <ToastBar key={toast.message} {...toast} />}
+    </KeyboardAvoidingView>
+  );
+}
+
 const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wrapper: { position: 'relative' },
   // Clears a tab bar or a footer.
   toast: { marginBottom: sizes.control + spacing.xxl, borderRadius: radii.md },
 });
