@@ -47,6 +47,15 @@ test.describe('top-up', () => {
   });
 });
 
+test("a shop's QR code is saved at a size fit for printing", async ({ page, openApp }) => {
+  await openApp('/Operator/ShopLink', 'owner');
+  await page.getByRole('img', { name: 'QR สำหรับจองคิว' }).waitFor();
+
+  await tapButton(page, 'บันทึกรูป QR ไว้พิมพ์');
+
+  await expect(page.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 1200);
+});
+
 test('a chat image reaches the shop, and shows in the thread', async ({
   page,
   openApp,

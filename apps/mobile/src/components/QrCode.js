@@ -1,11 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { OnDemand } from './OnDemand';
 import { useAdapters } from '../adapters/context';
 import { showToast } from '../state/toast';
 import { colors, spacing } from '../theme';
+
+// Enough to print. iOS would not scale the code up to it, and renders at the screen's density.
+const SAVED_IMAGE_SIZE = Platform.OS === 'ios' ? undefined : { width: 1200, height: 1200 };
 
 export function QrCode({ value, label, size, svgRef }) {
   return (
@@ -32,7 +35,9 @@ export function useQrCodeSaving(fileName) {
   const svgRef = useRef(null);
   const saving = useMutation({
     async mutationFn() {
-      const base64 = await new Promise((resolve) => svgRef.current.toDataURL(resolve));
+      const base64 = await new Promise((resolve) =>
+        svgRef.current.toDataURL(resolve, SAVED_IMAGE_SIZE),
+      );
       // iOS wraps the text in lines.
       return files.saveImage({ base64: base64.replace(/\s/g, ''), fileName });
     },
