@@ -4,7 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { startBugsnag } from './bugsnag';
 
 /** Reports `error` through Bugsnag's own client, and returns the events that it would send. */
-async function captureEvents(error) {
+async function captureEvents(error, apiKey = 'a'.repeat(32)) {
   const events = [];
   let client;
   const bugsnag = {
@@ -20,7 +20,7 @@ async function captureEvents(error) {
     notify: (reportedError) =>
       new Promise((resolve) => client.notify(reportedError, undefined, resolve)),
   };
-  const crashReporter = startBugsnag(bugsnag, { apiKey: 'a'.repeat(32) });
+  const crashReporter = startBugsnag(bugsnag, { apiKey });
   crashReporter.setUserId('user-1');
   await crashReporter.reportError(error);
   return events;
@@ -44,4 +44,14 @@ test('a report is dropped while offline', async () => {
   onlineManager.setOnline(false);
 
   expect(await captureEvents(new TypeError('failed'))).toEqual([]);
+});
+
+test("a report omits the error's cause, which may hold chat text", async () => {
+  const [event] = await captureEvents(new Error('failed', { cause: { text: 'อยากได้สีนี้' } }));
+
+  expect(event.metaData).toEqual({});
+});
+
+test('without an API key nothing is reported', async () => {
+  expect(await captureEvents(new TypeError('failed'), '')).toEqual([]);
 });
