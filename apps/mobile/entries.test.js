@@ -7,11 +7,7 @@ import { NativeModules } from 'react-native';
 import './src/App';
 import { resolveApiUrl } from './src/api/client';
 
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
-  registerRootComponent: jest.fn(),
-}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
 async function renderRootComponent() {
   const [RootComponent] = registerRootComponent.mock.lastCall;

@@ -20,6 +20,11 @@ async function createBookingLink() {
   };
 }
 
+function openLink(url) {
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  handleUrl({ url });
+}
+
 test('a link to a booking survives sign-in', async () => {
   const { path, adapters } = await createBookingLink();
   launchApp({ path, adapters });
@@ -65,11 +70,28 @@ test('a link opens its shop while the app is running', async () => {
   const shop = await createShop(server);
   launchApp({ user: await createUser(server) });
   await screen.findByText('สวัสดี คุณมะลิ');
-  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
 
-  handleUrl({ url: `tamnat://shops/${shop.store.id}` });
+  openLink(`tamnat://shops/${shop.store.id}`);
 
   expect(await screen.findByRole('button', { name: 'จอง ตัดผม' })).toBeOnTheScreen();
+});
+
+test('a link to an operator screen launches the app on that screen', async () => {
+  const shop = await createShop(server);
+
+  launchApp({ user: shop.owner, path: '/Operator/ShopLink' });
+
+  expect(await screen.findByRole('heading', { name: 'ลิงก์ร้าน' })).toBeOnTheScreen();
+});
+
+test('a link opens its operator screen while the app is running', async () => {
+  const shop = await createShop(server);
+  launchApp({ user: shop.owner });
+  await screen.findByText('สวัสดี คุณใบเตย');
+
+  openLink('tamnat://Operator/ShopLink');
+
+  expect(await screen.findByRole('heading', { name: 'ลิงก์ร้าน' })).toBeOnTheScreen();
 });
 
 test.each(['/no/such/page', '/shops/%E0%B8'])('the unknown link %s opens Home', async (path) => {

@@ -11,7 +11,7 @@ import '@tamnat/mobile/src/navigation/OperatorNavigator';
 import { setOperatorMode } from '@tamnat/mobile/src/state/operatorSelection';
 import { setUser } from '@tamnat/mobile/src/state/session';
 import { cleanupAsync, render } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { getLinkingURL } from 'expo-linking';
 
 import { networkLink } from './networkLink';
 import { setDeviceTime } from '../../support/clock';
@@ -71,7 +71,7 @@ export function launchApp({ user, isOperatorMode, path, adapters: overrides } = 
     setUser(user.user);
     setOperatorMode(Boolean(isOperatorMode));
   }
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `tamnat:/${path}` : null);
+  getLinkingURL.mockReturnValue(path ? `tamnat:/${path}` : null);
   const adapters = { ...createAdapters(), ...overrides };
   render(
     <App apiUrl={networkLink.url} miniAppUrl="https://mini-app.example.com" adapters={adapters} />,

@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 
 import { CUSTOMER_ROUTES, CUSTOMER_TABS } from './customerRoutes';
 
@@ -37,6 +37,8 @@ function parseCustomerPath(path, config) {
 
 export const linking = {
   prefixes: [createURL('/'), 'tamnat://'],
+  // The default drops the link if the phone takes more than 150 ms to report it.
+  getInitialURL: getLinkingURL,
   // The sign-in adapter consumes LINE's redirect.
   filter: (url) => !url.includes('line-callback'),
   config: {

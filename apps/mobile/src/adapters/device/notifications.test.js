@@ -4,21 +4,6 @@ import { Platform } from 'react-native';
 import { localReminders } from './localReminders';
 import { pushService } from './pushService';
 
-// jest-expo has no mock of the native module behind Android's channels.
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
-
 const ALERT = { title: 'ถึงคิวของคุณแล้ว', body: 'ใบเตย แฮร์สตูดิโอ', data: { kind: 'queue' } };
 
 let scheduledIds;
