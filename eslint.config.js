@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
@@ -5,6 +7,7 @@ const APP_SOURCE = 'apps/mobile/src';
 
 // Top to bottom. A directory may import only from the rows below its own.
 const APP_LAYERS = [
+  ['App.js'],
   ['navigation'],
   ['features/operator/dashboard'],
   ['features/operator/customers', 'features/operator/reports', 'features/operator/queue'],
@@ -17,7 +20,7 @@ const APP_LAYERS = [
   ['features/store'],
   ['features/booking', 'features/wallet', 'features/chat'],
   ['features/loyalty', 'features/reviews', 'features/notifications'],
-  ['features/auth'],
+  ['features/auth', 'adapters/device'],
   ['components', 'realtime'],
   ['api'],
   ['state'],
@@ -27,11 +30,23 @@ const APP_LAYERS = [
 const layerZones = APP_LAYERS.flatMap((layer, index) =>
   layer.map((directory) => ({
     target: `${APP_SOURCE}/${directory}`,
-    from: [...APP_LAYERS.slice(0, index + 1).flat(), 'adapters/device']
+    // Only an entry point may import the device's adapters.
+    from: [...new Set([...APP_LAYERS.slice(0, index + 1).flat(), 'adapters/device'])]
       .filter((other) => other !== directory)
       .map((other) => `${APP_SOURCE}/${other}`),
   })),
 );
+
+// An import by package name resolves to the workspace's link in node_modules.
+const listWorkspacePaths = (directory) => [
+  directory,
+  `node_modules/@tamnat/${path.basename(directory)}`,
+];
+
+const workspaceZones = [
+  { target: 'apps', from: ['dev', 'e2e'].flatMap(listWorkspacePaths) },
+  { target: 'apps/mobile', from: listWorkspacePaths('apps/mini-app') },
+];
 
 module.exports = [
   { ignores: ['**/dist/', '**/.expo/', 'apps/server/', `${APP_SOURCE}/api/schema.d.ts`] },
@@ -50,7 +65,7 @@ module.exports = [
       ],
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [...layerZones, { target: 'apps', from: ['dev', 'e2e'] }] },
+        { basePath: __dirname, zones: [...layerZones, ...workspaceZones] },
       ],
     },
   },
