@@ -10,7 +10,7 @@ import { setDeviceTime } from './clock';
 import { TestServer, parseTime } from './server';
 
 const EXPORT_DIRECTORY = path.join(__dirname, '../../dev/dist');
-export const START_TIME = parseTime('13:52');
+const START_TIME = parseTime('13:52');
 // Unlike request interception, these also cover sockets, and leave the HTTP cache on.
 const LOOPBACK_ONLY_ARGS = [
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',

@@ -1,6 +1,6 @@
-import { showErrorToast, showToast } from '@tamnat/mobile/src/state/toast';
+import { copyText } from '@tamnat/mobile/src/components/clipboard';
+import { showErrorToast } from '@tamnat/mobile/src/state/toast';
 import axios from 'axios';
-import { setStringAsync } from 'expo-clipboard';
 
 import { openSaveImageDialog } from './SaveImageDialog';
 
@@ -55,8 +55,7 @@ export function createFiles({ liff, isInitialized }) {
           .shareTargetPicker([{ type: 'text', text: `${title}\n${url}` }])
           .catch(showErrorToast);
       } else {
-        await setStringAsync(url);
-        showToast('คัดลอกลิงก์แล้ว นำไปวางในแชทได้เลย');
+        await copyText({ name: 'ลิงก์', text: url });
       }
     },
 

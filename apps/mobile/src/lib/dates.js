@@ -39,8 +39,7 @@ export const getIsoWeekday = (date) => getISODay(toWallClock(date));
 
 export const getHour = (instant) => toWallClock(instant).getHours();
 
-export const formatYear = (date) =>
-  `${toWallClock(date).getFullYear() + BUDDHIST_ERA_OFFSET_YEARS}`;
+const formatYear = (date) => `${toWallClock(date).getFullYear() + BUDDHIST_ERA_OFFSET_YEARS}`;
 
 /** "จันทร์", or "จ." with `width` "short". */
 export const formatWeekday = (isoWeekday, width = 'wide') =>
