@@ -15,7 +15,7 @@ export const isTransientError = (error) => TRANSIENT_CODES.includes(error.code);
 const UNEXPECTED_ERROR_MESSAGE = 'ระบบขัดข้องชั่วคราว กรุณาลองอีกครั้ง';
 
 export const MESSAGES_BY_CODE = {
-  network_unavailable: 'เชื่อมต่อไม่ได้ กรุณาตรวจสอบอินเทอร์เน็ตแล้วลองอีกครั้ง',
+  network_unavailable: 'เชื่อมต่อไม่ได้ กรุณาตรวจสอบอินเทอร์เน็ต',
   server_error: UNEXPECTED_ERROR_MESSAGE,
   internal_error: UNEXPECTED_ERROR_MESSAGE,
   database_unavailable: UNEXPECTED_ERROR_MESSAGE,
