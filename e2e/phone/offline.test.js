@@ -72,7 +72,7 @@ test('in airplane mode a booking that was never opened is shown', async () => {
 
 test('going offline disables Book under the banner', async () => {
   launchApp({ user: customer, path: `/shops/${shop.store.id}` });
-  await screen.findByText('สาขาทองหล่อ · 650 ม.');
+  await screen.findByRole('button', { name: 'จองคิว', disabled: false });
 
   act(() => setOnline(false));
 
