@@ -12,6 +12,8 @@ from tamnat.clock import Interval, list_dates, to_bangkok_date, to_instant
 from tamnat.schemas import ApiModel, IsoWeekday
 
 ONE_DAY = timedelta(days=1)
+# The last checkouts and the day's report come after closing.
+CLOSING_GRACE_PERIOD = timedelta(hours=1)
 
 TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$", examples=["09:30"])]
 
@@ -92,8 +94,11 @@ class OpeningCalendar:
     def get_business_date(self, instant: datetime) -> date:
         calendar_date = to_bangkok_date(instant)
         previous_closing = self.get_closing_time(calendar_date - ONE_DAY)
-        is_overnight = previous_closing is not None and instant < previous_closing
-        return calendar_date - ONE_DAY if is_overnight else calendar_date
+        if previous_closing is None or instant >= previous_closing + CLOSING_GRACE_PERIOD:
+            return calendar_date
+        intervals = self.list_open_intervals(calendar_date)
+        has_reopened = any(interval.start <= instant for interval in intervals)
+        return calendar_date if has_reopened else calendar_date - ONE_DAY
 
     def is_open(self, instant: datetime) -> bool:
         intervals = self.list_open_intervals(self.get_business_date(instant))

@@ -96,6 +96,19 @@ async def test_queue_continues_after_midnight(
     assert [entry["queueNo"] for entry in queue["entries"]] == [1, 2]
 
 
+async def test_last_entry_stays_in_queue_after_overnight_closing(
+    owner_client, customer_client, branch, create_booking, clock
+):
+    await update_branch(owner_client, branch, hours=build_hours("16:00", "02:00"))
+    booking = await create_booking(customer_client, "01:00", "2027-01-16")
+    await run_action(owner_client, booking, "check-in")
+    clock.set_time(parse_time("02:05", "2027-01-16"))
+
+    queue = await get_queue(owner_client, branch)
+
+    assert [entry["id"] for entry in queue["entries"]] == [booking["id"]]
+
+
 async def test_check_in_before_business_date_is_refused(owner_client, booking, clock):
     clock.set_time(parse_time("23:59", "2027-01-14"))
 

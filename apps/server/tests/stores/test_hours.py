@@ -69,6 +69,25 @@ async def test_open_status_follows_hours(owner_client, branch, clock, hours, now
     assert (updated_branch["isOpen"], updated_branch["openStatusChangesAt"]) == expected_status
 
 
+@pytest.mark.parametrize(
+    ("hours", "now", "expected_date"),
+    [
+        pytest.param(build_hours("16:00", "02:00"), "02:59", "2027-01-14", id="in_grace_period"),
+        pytest.param(build_hours("16:00", "02:00"), "03:00", "2027-01-15", id="after_grace_period"),
+        pytest.param(build_hours("16:00", "00:00"), "00:05", "2027-01-14", id="midnight_closing"),
+        pytest.param(build_hours("00:00", "00:00"), "00:00", "2027-01-15", id="reopened"),
+    ],
+)
+async def test_business_date_ends_an_hour_after_closing(
+    owner_client, branch, clock, hours, now, expected_date
+):
+    clock.set_time(parse_time(now))
+
+    updated_branch = await update_branch(owner_client, branch, hours=hours)
+
+    assert updated_branch["businessDate"] == expected_date
+
+
 async def test_branch_is_not_open_on_closed_date(owner_client, branch, clock):
     clock.set_time(parse_time("12:00"))
 
