@@ -39,7 +39,7 @@ test('allowing notifications on a booking schedules both of its reminders', asyn
 
   await pressButton('เปิดการแจ้งเตือน');
 
-  const body = 'ใบเตย แฮร์สตูดิโอ · ตัดผม · 20 ม.ค. 14:00 น.';
+  const body = 'ใบเตย แฮร์สตูดิโอ · ตัดผม · 20 ม.ค. 14:00 น. · สาขาทองหล่อ';
   await waitFor(() =>
     expect(getReminders(localReminders)).toMatchObject([
       { time: '2027-01-19T07:00:00Z', title: 'อย่าลืมนัดของคุณ', body },

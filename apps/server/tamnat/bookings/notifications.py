@@ -9,14 +9,25 @@ from tamnat.notifications.models import NotificationKind
 from tamnat.notifications.schemas import NotificationContent, NotificationSubject
 from tamnat.notifications.service import notify_users
 from tamnat.stores.access import list_operator_ids
-from tamnat.stores.service import get_store
+from tamnat.stores.service import get_branch, get_store
 from tamnat.transaction import Transaction
 
 
-def build_content(
-    booking: Booking, kind: NotificationKind, title: str, *, party_name: str, detail: str = ""
+async def build_content(
+    transaction: Transaction,
+    booking: Booking,
+    kind: NotificationKind,
+    title: str,
+    *,
+    party_name: str,
+    detail: str = "",
 ) -> NotificationContent:
-    summary = f"{party_name} · {booking.service_name}\n{format_date_time(booking.start)}"
+    branch = await get_branch(transaction, booking.branch_id)
+    lines = [
+        f"{party_name} · {booking.service_name}",
+        f"{format_date_time(booking.start)} · {branch.name}",
+        detail,
+    ]
     subject = NotificationSubject(
         store_id=booking.store_id,
         branch_id=booking.branch_id,
@@ -24,7 +35,7 @@ def build_content(
         business_date=booking.business_date,
     )
     return NotificationContent(
-        kind=kind, title=title, body=f"{summary}\n{detail}".strip(), subject=subject
+        kind=kind, title=title, body="\n".join(lines).strip(), subject=subject
     )
 
 
@@ -34,7 +45,9 @@ async def notify_customer(
     if booking.customer_id is None:
         return
     store = await get_store(transaction, booking.store_id)
-    content = build_content(booking, kind, title, party_name=store.name, detail=detail)
+    content = await build_content(
+        transaction, booking, kind, title, party_name=store.name, detail=detail
+    )
     await notify_users(transaction, [booking.customer_id], content)
 
 
@@ -45,8 +58,12 @@ async def notify_operators(
     customer_name = booking.guest_name
     if booking.customer_id is not None:
         customer_name = (await transaction.session.get_one(User, booking.customer_id)).name
-    content = build_content(
-        booking, NotificationKind.STORE_BOOKING, title, party_name=customer_name or "ลูกค้า"
+    content = await build_content(
+        transaction,
+        booking,
+        NotificationKind.STORE_BOOKING,
+        title,
+        party_name=customer_name or "ลูกค้า",
     )
     operator_ids = set(await list_operator_ids(transaction, booking.store_id)) - {actor_id}
     await notify_users(transaction, operator_ids, content, mentioned_user_id=booking.customer_id)

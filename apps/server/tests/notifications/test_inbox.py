@@ -29,7 +29,7 @@ async def test_inbox_pages_newest_first(customer_client, notifications):
 
 
 async def test_notification_identifies_booking(booking, notifications):
-    assert notifications[0]["body"] == "ใบเตย แฮร์สตูดิโอ · ตัดผม\n15 ม.ค. 14:00 น."
+    assert notifications[0]["body"] == "ใบเตย แฮร์สตูดิโอ · ตัดผม\n15 ม.ค. 14:00 น. · สาขาทองหล่อ"
     assert notifications[0]["subject"]["bookingId"] == booking["id"]
 
 

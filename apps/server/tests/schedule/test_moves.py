@@ -56,7 +56,7 @@ async def test_move_to_other_staff_names_them_to_customer(
     )
 
     [push] = list_pushes(context, customer_client, "booking")
-    assert push["body"] == "ใบเตย แฮร์สตูดิโอ · ตัดผม\n15 ม.ค. 16:00 น.\nผู้ให้บริการ: ช่างเอก"
+    assert push["body"] == "ใบเตย แฮร์สตูดิโอ · ตัดผม\n15 ม.ค. 16:00 น. · สาขาทองหล่อ\nผู้ให้บริการ: ช่างเอก"
 
 
 async def test_checked_in_booking_stays_on_its_date(owner_client, booking):

@@ -2,12 +2,13 @@
 import { formatShortDate, formatTime } from '../../lib/dates';
 import { joinParts } from '../../lib/text';
 
-function buildBookingReminders({ id, store, serviceName, start, reminderTimes }) {
+function buildBookingReminders({ id, store, branch, serviceName, start, reminderTimes }) {
+  const startText = `${formatShortDate(start)} ${formatTime(start)} น.`;
   return reminderTimes.map((time) => ({
     id: `${id}/${time}`,
     time,
     title: time === reminderTimes.at(-1) ? 'ใกล้ถึงเวลานัดแล้ว' : 'อย่าลืมนัดของคุณ',
-    body: joinParts(store.name, serviceName, `${formatShortDate(start)} ${formatTime(start)} น.`),
+    body: joinParts(store.name, serviceName, startText, branch.name),
     data: { kind: 'reminder', subject: { storeId: store.id, bookingId: id } },
   }));
 }
