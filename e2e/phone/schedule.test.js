@@ -5,11 +5,13 @@ import {
   closeDate,
   createBookedShop,
   createGuestBooking,
+  createStaff,
   createTimeOff,
 } from '../support/frontDesk';
 import { parseTime } from '../support/server';
 import { fillField, pressButton, pressRadio, pressTab } from './support/actions';
 import { launchApp, server, setTime } from './support/app';
+import { createBranch } from './support/storeTab';
 
 async function openSchedule({ owner }) {
   launchApp({ user: owner, isOperatorMode: true });
@@ -54,6 +56,23 @@ test('a phone booking for a customer found by number reaches their account', asy
     source: 'phone',
     businessDate: '2027-01-16',
   });
+});
+
+test('a phone booking is taken for another branch without retyping the guest', async () => {
+  const shop = await createShop(server);
+  // The app selects the oldest branch, so the two must differ in creation time.
+  await setTime(parseTime('09:01'));
+  await createStaff({ ...shop, branch: await createBranch(shop, 'สาขาอารีย์') }, 'ช่างเอก');
+  await openSchedule(shop);
+  await pressButton('เพิ่มนัด');
+  await fillField('ชื่อลูกค้า', 'สมใจ');
+
+  await pressRadio('สาขาอารีย์');
+  await pressButton('เลือกวันและเวลา');
+  await pressRadio('11:00');
+  await pressButton('บันทึกนัด');
+
+  expect(await screen.findByText('เพิ่มนัดของคุณสมใจ แล้ว · วันนี้ 11:00 น. · ช่างเอก')).toBeOnTheScreen();
 });
 
 test('going back from the time step keeps the typed guest', async () => {

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createBooking, createShop, createUser, creditWallet } from '../support/factories';
 import { fillField, pressButton, pressRadio } from './support/actions';
 import { server } from './support/app';
-import { createSale, createStaffOperator, openShortcut, openStoreTab } from './support/storeTab';
+import {
+  createBranch,
+  createSale,
+  createStaffOperator,
+  openShortcut,
+  openStoreTab,
+} from './support/storeTab';
 
 test('the Store tab hides sales and owner settings from staff', async () => {
   await openStoreTab(await createStaffOperator(await createShop(server)));
@@ -34,6 +40,20 @@ test('the shared link opens the shop in the mini-app', async () => {
   expect(files.shareLink).toHaveBeenCalledWith({
     title: 'จองคิว ใบเตย แฮร์สตูดิโอ',
     url: `https://mini-app.example.com/shops/${store.id}`,
+  });
+});
+
+test("a branch's link names that branch", async () => {
+  const shop = await createShop(server);
+  const branch = await createBranch(shop, 'สาขาอารีย์');
+  const { files } = await openShortcut(shop.owner, 'ลิงก์ร้าน');
+  await pressRadio('สาขาอารีย์');
+
+  await pressButton('แชร์ลิงก์');
+
+  expect(files.shareLink).toHaveBeenCalledWith({
+    title: 'จองคิว ใบเตย แฮร์สตูดิโอ สาขาอารีย์',
+    url: `https://mini-app.example.com/shops/${shop.store.id}?branchId=${branch.id}`,
   });
 });
 

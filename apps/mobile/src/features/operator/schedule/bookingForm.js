@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { allowBlank, createTextSchema, phoneNumberSchema } from '../../../lib/validation';
-import { isActive, listBranchStaff } from '../workplace/catalog';
+import { findById, isActive, listBranchStaff } from '../workplace/catalog';
 
-/** Produces `source`, and the fields of `OperatorBookingCreate` but for `requestId` and `start`. */
+/** Produces `source`, `branchId`, and `OperatorBookingCreate` without `requestId` and `start`. */
 export const bookingSchema = z
   .object({
     source: z.enum(['walk_in', 'phone']),
+    branchId: z.string(),
     customerId: z.string().nullable(),
     guestName: allowBlank(createTextSchema(80)),
     guestPhone: allowBlank(phoneNumberSchema),
@@ -19,8 +20,8 @@ export const bookingSchema = z
   });
 
 /** Returns the branch's services that `staffId` performs, and its staff who perform `serviceId`. */
-export function listChoices({ branch, services, staff }, { serviceId, staffId }) {
-  const branchStaff = listBranchStaff(staff, branch.id).filter(isActive);
+export function listChoices({ services, staff }, { branchId, serviceId, staffId }) {
+  const branchStaff = listBranchStaff(staff, branchId).filter(isActive);
   const performedServiceIds = branchStaff
     .filter(({ id }) => !staffId || id === staffId)
     .flatMap(({ serviceIds }) => serviceIds);
@@ -30,11 +31,17 @@ export function listChoices({ branch, services, staff }, { serviceId, staffId })
   };
 }
 
+/** Returns `serviceId` if it is on offer, else the only service on offer, else an empty string. */
+export function resolveServiceId(workplace, { branchId, serviceId, staffId }) {
+  const { services } = listChoices(workplace, { branchId, staffId });
+  return (services.length === 1 ? services[0] : findById(services, serviceId))?.id ?? '';
+}
+
 export function getDefaultValues(
   workplace,
   { source = 'phone', customerId = null, staffId = null },
 ) {
-  const { services } = listChoices(workplace, { staffId });
-  const serviceId = services.length === 1 ? services[0].id : '';
-  return { source, customerId, guestName: '', guestPhone: '', serviceId, staffId };
+  const branchId = workplace.branch.id;
+  const serviceId = resolveServiceId(workplace, { branchId, staffId });
+  return { source, branchId, customerId, guestName: '', guestPhone: '', serviceId, staffId };
 }

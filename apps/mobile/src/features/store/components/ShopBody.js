@@ -30,7 +30,7 @@ export function ShopBody({ query, branch, onBranchChange }) {
     setIsHeaderOpaque(nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET);
   return (
     <Stack grow style={styles.body}>
-      <ShopHeader store={shop.store} isOpaque={isHeaderOpaque} />
+      <ShopHeader shop={shop} branch={branch} isOpaque={isHeaderOpaque} />
       <ScrollBody
         contentContainerStyle={null}
         scrollEventThrottle={16}

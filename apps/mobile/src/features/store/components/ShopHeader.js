@@ -8,8 +8,8 @@ import { FavouriteButton } from './FavouriteButton';
 export const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 /** Floats over the cover. With `isOpaque` it is a bar that shows the store's name. */
-export function ShopHeader({ store, isOpaque }) {
-  const { shareLink } = useShopLink(store);
+export function ShopHeader({ shop: { store, branches }, branch, isOpaque }) {
+  const { shareLink } = useShopLink(store, branches.length > 1 ? branch : undefined);
   return (
     <Row justify="space-between" style={[styles.header, isOpaque && styles.opaque]}>
       <BackButton tone="surface" />

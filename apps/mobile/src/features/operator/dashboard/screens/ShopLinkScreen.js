@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { CopyLink } from '../../../../components/CopyLink';
 import { PermissionErrorNotice } from '../../../../components/PermissionErrorNotice';
 import { QrCode, useQrCodeSaving } from '../../../../components/QrCode';
@@ -14,28 +16,40 @@ import {
   Text,
 } from '../../../../components/ui';
 import { useShopLink } from '../../../store/useShopLink';
+import { findById, isActive } from '../../workplace/catalog';
+import { BranchFilter } from '../../workplace/components/BranchFilter';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 const QR_CODE_SIZE = 216;
+const ALL_BRANCHES_OPTION = { id: null, name: 'ทุกสาขา' };
 
 export function ShopLinkScreen() {
-  const { store, hasBookableBranch } = useWorkplace();
-  const { url, shareLink } = useShopLink(store);
+  const { store, branches, hasBookableBranch } = useWorkplace();
+  const activeBranches = branches.filter(isActive);
+  const [branchId, setBranchId] = useState(null);
+  const { url, name, shareLink } = useShopLink(store, findById(activeBranches, branchId));
   const [svgRef, saveMutation] = useQrCodeSaving('tamnat-shop.png');
 
   return (
     <Screen title="ลิงก์ร้าน">
       <ScrollBody>
         {!hasBookableBranch && <Notice tone="warning">ลูกค้าจะจองจากลิงก์นี้ได้เมื่อตั้งค่าร้านครบแล้ว</Notice>}
+        {activeBranches.length > 1 && (
+          <BranchFilter
+            branches={[ALL_BRANCHES_OPTION, ...activeBranches]}
+            value={branchId}
+            onChange={setBranchId}
+          />
+        )}
         <GradientCard>
           <Stack align="center" gap="md">
             <Text variant="section" color="onPrimary" align="center">
-              {store.name}
+              {name}
             </Text>
             <Card padding="sm">
               <QrCode
                 value={url}
-                label={`QR สำหรับจองคิว ${store.name}`}
+                label={`QR สำหรับจองคิว ${name}`}
                 size={QR_CODE_SIZE}
                 svgRef={svgRef}
               />

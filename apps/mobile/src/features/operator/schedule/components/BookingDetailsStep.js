@@ -3,10 +3,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { CustomerFields } from './CustomerFields';
 import { FormBody, SelectField } from '../../../../components/form';
 import { Card, SegmentedControl, Text } from '../../../../components/ui';
-import { joinParts } from '../../../../lib/text';
 import { ANY_STAFF_LABEL, describeService } from '../../../booking/shopSelection';
+import { BranchFilter } from '../../workplace/components/BranchFilter';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { listChoices } from '../bookingForm';
+import { listChoices, resolveServiceId } from '../bookingForm';
 
 const SOURCE_OPTIONS = [
   { value: 'walk_in', label: 'มาที่ร้านตอนนี้' },
@@ -17,9 +17,17 @@ export function BookingDetailsStep({ form, mutation, onSubmit }) {
   const workplace = useWorkplace();
   const { control } = form;
   const { value: source, onChange: setSource } = useController({ control, name: 'source' }).field;
-  const [serviceId, staffId] = useWatch({ control, name: ['serviceId', 'staffId'] });
-  const { services, staffList } = listChoices(workplace, { serviceId, staffId });
+  const { branchId, serviceId, staffId } = useWatch({ control });
+  const { services, staffList } = listChoices(workplace, { branchId, serviceId, staffId });
+  const branches = workplace.branches.filter(({ isBookable }) => isBookable);
   const isWalkIn = source === 'walk_in';
+
+  function handleBranchChange(newBranchId) {
+    form.setValue('branchId', newBranchId);
+    form.setValue('serviceId', resolveServiceId(workplace, { branchId: newBranchId, serviceId }));
+    form.setValue('staffId', null);
+  }
+
   return (
     <FormBody
       form={form}
@@ -29,8 +37,11 @@ export function BookingDetailsStep({ form, mutation, onSubmit }) {
     >
       <SegmentedControl options={SOURCE_OPTIONS} value={source} onChange={setSource} />
       <Text variant="caption" align="center">
-        {joinParts(workplace.branch.name, isWalkIn ? 'ได้เวลาว่างที่เร็วที่สุด' : 'ไม่เก็บมัดจำ')}
+        {isWalkIn ? 'ได้เวลาว่างที่เร็วที่สุด' : 'ไม่เก็บมัดจำ'}
       </Text>
+      {branches.length > 1 && (
+        <BranchFilter branches={branches} value={branchId} onChange={handleBranchChange} />
+      )}
       <Card gap="lg">
         <CustomerFields form={form} />
       </Card>

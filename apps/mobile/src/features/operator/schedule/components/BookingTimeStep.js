@@ -7,19 +7,19 @@ import { findById } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 export function BookingTimeStep({
-  details: { serviceId, staffId },
+  details: { branchId, serviceId, staffId },
   initialDate,
   mutation,
   onSubmit,
   onBack,
 }) {
-  const { branch, services, staff } = useWorkplace();
+  const { services, staff } = useWorkplace();
   const service = findById(services, serviceId);
   const isSubmitting = mutation.isPending || mutation.isSuccess;
   usePreventRemove(!isSubmitting, onBack);
   return (
     <SlotPicker
-      source={{ isOperator: true, branchId: branch.id, serviceId, staffId }}
+      source={{ isOperator: true, branchId, serviceId, staffId }}
       initialDate={initialDate}
       durationMin={service.durationMin}
       footerTitle={formatServicePrice(service)}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { useCreateOperatorBookingMutation } from '../../../../api/schedule';
 import { useZodForm } from '../../../../components/form';
@@ -27,7 +28,8 @@ function AddBookingSteps({ params }) {
   const workplace = useWorkplace();
   const requestId = useRequestId();
   const form = useZodForm(bookingSchema, getDefaultValues(workplace, params));
-  const mutation = useCreateOperatorBookingMutation(workplace.branch.id);
+  const selectedBranchId = useWatch({ control: form.control, name: 'branchId' });
+  const mutation = useCreateOperatorBookingMutation(selectedBranchId);
   const [submittedDetails, setSubmittedDetails] = useState(null);
 
   function handleSuccess(booking) {
@@ -36,8 +38,8 @@ function AddBookingSteps({ params }) {
     navigation.goBack();
   }
 
-  function createBooking(details, start) {
-    mutation.mutate({ ...details, start, requestId }, { onSuccess: handleSuccess });
+  function createBooking({ branchId, ...fields }, start) {
+    mutation.mutate({ ...fields, start, requestId }, { onSuccess: handleSuccess });
   }
 
   function changeStep(details) {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Screen } from '../../../../components/ui';
 import { joinParts } from '../../../../lib/text';
 import { listBranchStaff } from '../../workplace/catalog';
+import { BranchFilter } from '../../workplace/components/BranchFilter';
 import { useWorkplace } from '../../workplace/useWorkplace';
-import { BranchFilter } from '../components/BranchFilter';
 import { CatalogList, CatalogRow } from '../components/CatalogList';
 import { formatWeekdays } from '../hours';
 
