@@ -23,3 +23,13 @@ test.describe("without the Permissions API, as in LINE's browser", () => {
     await expect(page.getByText('ยังไม่ได้รับอนุญาตให้ใช้ตำแหน่ง')).toBeVisible();
   });
 });
+
+test("an area typed in the sheet becomes Home's origin", async ({ page, openApp }) => {
+  await openApp('/', 'customer');
+  await tapButton(page, 'วัฒนา, กรุงเทพฯ');
+  await page.getByRole('searchbox', { name: 'พิมพ์เขต' }).fill('บางรัก');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'บางรัก' }).tap();
+
+  await expect(page.getByRole('button', { name: 'บางรัก, กรุงเทพฯ' })).toBeVisible();
+});

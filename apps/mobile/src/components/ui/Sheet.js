@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -8,6 +8,9 @@ import { Overlay } from './Overlay';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { colors, radii, sizes, spacing } from '../../theme';
+
+// On blur, BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
+const SheetTextInput = TextInput.State.currentlyFocusedInput ? BottomSheetTextInput : TextInput;
 
 // The library's own handle and background announce themselves in English.
 const Handle = () => <View style={styles.handle} />;
@@ -38,7 +41,7 @@ export function Sheet({ title, onClose, children }) {
               </Text>
               <IconButton icon="close" label="ปิด" onPress={onClose} />
             </Row>
-            <InputComponentContext value={BottomSheetTextInput}>{children}</InputComponentContext>
+            <InputComponentContext value={SheetTextInput}>{children}</InputComponentContext>
           </Stack>
         </BottomSheetScrollView>
       </BottomSheet>
