@@ -134,6 +134,19 @@ describe('payment settings', () => {
     });
   });
 
+  test("entering a PromptPay number clears the deposit's error", async () => {
+    const errorMessage = 'กรุณาระบุบัญชีธนาคารหรือพร้อมเพย์ก่อนเก็บมัดจำ';
+    await openOperatorTab('ร้าน');
+    await pressButton('การรับเงิน');
+    await fillField('มัดจำต่อการจอง', '100');
+    await pressButton('บันทึก');
+    await screen.findByText(errorMessage);
+
+    await fillField('พร้อมเพย์', '0834567890');
+
+    await waitFor(() => expect(screen.queryByText(errorMessage)).not.toBeOnTheScreen());
+  });
+
   test('an account number of unusual length is saved after a warning', async () => {
     await fillBankAccount('01234567890');
     await screen.findByText('เลขบัญชีธนาคารกสิกรไทยมักมี 10 หลัก');
