@@ -1,6 +1,7 @@
 """A list runs as many queries for several rows as it does for one."""
 
 from typing import NamedTuple
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import event
@@ -48,7 +49,7 @@ def add_rows(factory, owner_client, connect_socket):
         await send_chat_image(await connect_socket(customer.token), customer, ids)
         await customer.put(f"/me/favourites/{ids['storeId']}")
         period = {"startsAt": parse_time("08:00"), "endsAt": parse_time("18:00")}
-        await owner_client.post_json(f"{store_url}/promotions", title="ลด 10%", **period)
+        await owner_client.post_json(f"{store_url}/promotions", title=str(uuid4()), **period)
         await factory.create_staff_client(owner_client, {"id": ids["storeId"]})
 
     return add_customer_rows
