@@ -13,6 +13,7 @@ from fastapi import Depends
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import class_mapper
+from sqlalchemy.orm.util import identity_key
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -30,15 +31,21 @@ Effect = Callable[[], Awaitable[None]]
 
 
 @cache
-def build_lock_query(model: type) -> SelectOfScalar[Any]:
+def build_row_query(model: type) -> SelectOfScalar[Any]:
     """Cached, because `session.get` takes longer to build this query than PostgreSQL to run it."""
-    key_columns = enumerate(class_mapper(model).primary_key)
-    return (
-        select(model)
-        .where(*(column == bindparam(f"key_{index}") for index, column in key_columns))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    columns = enumerate(class_mapper(model).primary_key)
+    return select(model).where(*(column == bindparam(f"key_{index}") for index, column in columns))
+
+
+@cache
+def build_lock_query(model: type) -> SelectOfScalar[Any]:
+    query = build_row_query(model).with_for_update(key_share=True)
+    return query.execution_options(populate_existing=True)
+
+
+def build_key_params(primary_key: object) -> dict[str, object]:
+    values = primary_key if isinstance(primary_key, tuple) else (primary_key,)
+    return {f"key_{index}": value for index, value in enumerate(values)}
 
 
 @dataclass
@@ -49,6 +56,8 @@ class Transaction:
     session: AsyncSession
     now: datetime
     effects: list[Effect] = field(default_factory=list)
+    # The session's references are weak, so without these `find_row` would query a locked row again.
+    locked_rows: list[Table] = field(default_factory=list)
     # `run_job` adds the `claimed_row_id` of a failed transaction to `excluded_row_ids`.
     excluded_row_ids: list[object] = field(default_factory=list)
     claimed_row_id: object = None
@@ -58,8 +67,15 @@ class Transaction:
         self.session.add(row)
         await self.session.flush()
 
+    async def find_row(self, model: type[RowT], primary_key: object) -> RowT | None:
+        """Runs no query for a row that the session has already loaded."""
+        row: RowT | None = self.session.identity_map.get(identity_key(model, primary_key))
+        if row is None:
+            row = await self.session.scalar(build_row_query(model), build_key_params(primary_key))
+        return row
+
     async def get_row(self, model: type[RowT], primary_key: object) -> RowT:
-        row = await self.session.get(model, primary_key)
+        row = await self.find_row(model, primary_key)
         if row is None:
             raise NotFoundError(model.__name__, primary_key)
         return row
@@ -70,11 +86,11 @@ class Transaction:
         Locks are taken in one order: session, store, branch, store customer, user, booking, wallet,
         membership, reward or voucher.
         """
-        key_values = primary_key if isinstance(primary_key, tuple) else (primary_key,)
-        params = {f"key_{index}": value for index, value in enumerate(key_values)}
+        params = build_key_params(primary_key)
         row: RowT | None = await self.session.scalar(build_lock_query(model), params)
         if row is None:
             raise NotFoundError(model.__name__, primary_key)
+        self.locked_rows.append(row)
         return row
 
     async def lock_or_insert_row(self, model: type[RowT], primary_key: NamedTuple) -> RowT:

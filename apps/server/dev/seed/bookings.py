@@ -68,8 +68,8 @@ class BookingPlan:
             staff_id=staff.id,
             start=self.start,
         )
-        booking_id = await creation.create_booking(transaction, customer, body)
-        self.booking = await transaction.session.get_one(Booking, booking_id)
+        booking_id = (await creation.create_booking(transaction, customer, body)).id
+        self.booking = await transaction.get_row(Booking, booking_id)
 
     async def create_guest_booking(self, transaction: Transaction, guest_name: str) -> None:
         """Creates a phone booking before `start`, and a walk-in at `start`."""
@@ -83,7 +83,7 @@ class BookingPlan:
         )
         access = BranchAccess(await get_branch(transaction, staff.branch_id), self.store.operator)
         booking_id = await create_operator_booking(transaction, access, body)
-        self.booking = await transaction.session.get_one(Booking, booking_id)
+        self.booking = await transaction.get_row(Booking, booking_id)
 
     async def check_in_booking(self, transaction: Transaction) -> None:
         await queue.check_in_booking(transaction, self.booking)
@@ -111,7 +111,7 @@ class BookingPlan:
         await cancellation.mark_no_show(transaction, self.booking, self.store.operator.user_id)
 
     async def create_review(self, transaction: Transaction, definition: ReviewDefinition) -> None:
-        author = await transaction.session.get_one(User, self.booking.customer_id)
+        author = await transaction.get_row(User, self.booking.customer_id)
         review = await reviews.create_review(transaction, author, self.booking, definition)
         if definition.reply:
             await reviews.save_reply(transaction, self.store.id, review.id, definition.reply)

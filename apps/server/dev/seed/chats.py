@@ -82,6 +82,6 @@ async def seed_message(
         body = MessageCreate(request_id=uuid4(), file_key=file_key, **key._asdict())
     else:
         body = MessageCreate(request_id=uuid4(), text=content, **key._asdict())
-    sender = await transaction.session.get_one(User, sender_id)
+    sender = await transaction.get_row(User, sender_id)
     message = await send_message(transaction, sender, body)
     await mark_messages_read(transaction, Participant(key, side), message.id)

@@ -67,14 +67,14 @@ def start_authorization(
 
 async def build_return_url(transaction: Transaction, params: LineCallbackParams) -> str:
     """LINE can report a failure with no `state`, or a wrong one; the app must still reopen."""
-    authorization = await transaction.session.get(LineAuthorization, params.state or "")
+    authorization = await transaction.find_row(LineAuthorization, params.state or "")
     default_url = transaction.context.settings.line_return_url_prefixes[0]
     return_url = authorization.return_url if authorization else default_url
     return f"{return_url}?{urlencode(params.model_dump(exclude_none=True))}"
 
 
 async def get_nonce(transaction: Transaction, credentials: LineCodeCredentials) -> str:
-    authorization = await transaction.session.get(LineAuthorization, credentials.state)
+    authorization = await transaction.find_row(LineAuthorization, credentials.state)
     if (
         authorization is None
         or authorization.expires_at <= transaction.now

@@ -13,8 +13,19 @@ from tamnat.bookings.events import emit_queue_updates
 from tamnat.bookings.models import IS_ACTIVE, Booking, BookingStatus
 from tamnat.bookings.notifications import notify_operators
 from tamnat.bookings.payments import NEW_BOOKING_TITLE, debit_deposit
-from tamnat.bookings.placement import apply_placement, find_slot_placement
-from tamnat.bookings.schemas import BookingCreate, BookingQuote, PriceTerms, QuoteParams
+from tamnat.bookings.placement import (
+    apply_placement,
+    find_slot_placement,
+    select_least_booked_staff,
+)
+from tamnat.bookings.schemas import (
+    BookingCreate,
+    BookingQuote,
+    BookingRead,
+    PriceTerms,
+    QuoteParams,
+)
+from tamnat.bookings.views import DetailRow, build_booking_read, get_booking_read
 from tamnat.catalog.models import Service
 from tamnat.catalog.service import get_service
 from tamnat.errors import ConflictError, ErrorCode, InvalidInputError
@@ -97,16 +108,19 @@ async def quote_booking(
     )
 
 
-async def create_booking(transaction: Transaction, customer: User, body: BookingCreate) -> UUID:
+async def create_booking(
+    transaction: Transaction, customer: User, body: BookingCreate
+) -> BookingRead:
     require_complete_profile(customer)
     store, branch, service = await lock_branch_with_service(
         transaction, body.branch_id, body.service_id
     )
     if existing_id := await find_booking_id_by_request(transaction, customer.id, body.request_id):
-        return existing_id
+        return await get_booking_read(transaction, existing_id)
 
     query = SlotQuery.from_service(branch, service, body.staff_id, CUSTOMER_NOTICE)
     placement = await find_slot_placement(transaction, query, body.start)
+    staff = await select_least_booked_staff(transaction, placement)
 
     key = CustomerKey(branch.store_id, customer.id)
     voucher = await find_voucher(transaction, key, body.voucher_code)
@@ -118,6 +132,7 @@ async def create_booking(transaction: Transaction, customer: User, body: Booking
         transaction, branch, service, user_id=customer.id, request_id=body.request_id
     )
     booking.customer_id = customer.id
+    booking.staff_id = staff.id
     booking.is_any_staff = body.staff_id is None
     booking.voucher_id = voucher.id if voucher else None
     booking.discount_satang = terms.discount_satang
@@ -128,7 +143,8 @@ async def create_booking(transaction: Transaction, customer: User, body: Booking
     await emit_queue_updates(transaction, booking)
     if booking.status == BookingStatus.CONFIRMED:
         await notify_operators(transaction, booking, NEW_BOOKING_TITLE, actor_id=customer.id)
-    return booking.id
+    row = DetailRow(booking, staff.name, customer.name, customer.phone, store, branch)
+    return build_booking_read(transaction, row, queue=[])
 
 
 async def insert_customer_booking(

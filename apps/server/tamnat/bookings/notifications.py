@@ -57,7 +57,7 @@ async def notify_operators(
     """Skips `actor_id`, the user who made the change."""
     customer_name = booking.guest_name
     if booking.customer_id is not None:
-        customer_name = (await transaction.session.get_one(User, booking.customer_id)).name
+        customer_name = (await transaction.get_row(User, booking.customer_id)).name
     content = await build_content(
         transaction,
         booking,

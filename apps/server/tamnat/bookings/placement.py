@@ -4,20 +4,21 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, func
+from sqlalchemy import any_, bindparam, func
 from sqlmodel import col, select
 
 from tamnat.bookings.availability import SlotQuery, load_period_search, load_search
 from tamnat.bookings.deadlines import calculate_no_show_deadline, get_next_reminder_time
 from tamnat.bookings.models import Booking, BookingStatus
 from tamnat.bookings.slots import SlotSearch
+from tamnat.catalog.models import Staff
 from tamnat.clock import Interval
 from tamnat.errors import ConflictError, ErrorCode
 from tamnat.stores.service import emit_slots_update
 from tamnat.transaction import Transaction
 
-BOOKED_MINUTES_QUERY = (
-    select(Booking.staff_id, func.sum(Booking.duration_min))
+BOOKED_MINUTES = (
+    select(Booking.staff_id, func.sum(Booking.duration_min).label("total"))
     .where(
         Booking.branch_id == bindparam("branch_id"),
         Booking.business_date == bindparam("business_date"),
@@ -25,6 +26,14 @@ BOOKED_MINUTES_QUERY = (
         Booking.status != BookingStatus.NO_SHOW,
     )
     .group_by(col(Booking.staff_id))
+    .subquery()
+)
+LEAST_BOOKED_STAFF_QUERY = (
+    select(Staff)
+    .outerjoin(BOOKED_MINUTES, BOOKED_MINUTES.c.staff_id == Staff.id)
+    .where(Staff.id == any_(bindparam("staff_ids")))
+    .order_by(BOOKED_MINUTES.c.total.nulls_first(), col(Staff.created_at), col(Staff.name))
+    .limit(1)
 )
 
 
@@ -92,19 +101,19 @@ async def find_earliest_placement(transaction: Transaction, query: SlotQuery) ->
     return build_placement(query, search, business_date, start)
 
 
-async def select_least_booked_staff(transaction: Transaction, placement: Placement) -> UUID:
-    if len(placement.free_staff_ids) == 1:
-        return placement.free_staff_ids[0]
-    params = {"branch_id": placement.query.branch.id, "business_date": placement.business_date}
-    rows = await transaction.session.exec(BOOKED_MINUTES_QUERY, params=params)
-    minutes_by_staff_id = dict(rows.all())
-    return min(placement.free_staff_ids, key=lambda staff_id: minutes_by_staff_id.get(staff_id, 0))
+async def select_least_booked_staff(transaction: Transaction, placement: Placement) -> Staff:
+    params = {
+        "branch_id": placement.query.branch.id,
+        "business_date": placement.business_date,
+        "staff_ids": placement.free_staff_ids,
+    }
+    return (await transaction.session.exec(LEAST_BOOKED_STAFF_QUERY, params=params)).one()
 
 
 async def apply_placement(transaction: Transaction, booking: Booking, placement: Placement) -> None:
     """A booking that is moved keeps its staff member, if that one is free."""
     if booking.staff_id not in placement.free_staff_ids:
-        booking.staff_id = await select_least_booked_staff(transaction, placement)
+        booking.staff_id = (await select_least_booked_staff(transaction, placement)).id
     branch = placement.query.branch
     booking.business_date = placement.business_date
     booking.start = placement.start

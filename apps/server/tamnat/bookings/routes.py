@@ -44,8 +44,7 @@ async def list_own_bookings(
 async def create_booking(
     transaction: RequestTransaction, user: CurrentUser, body: BookingCreate
 ) -> BookingRead:
-    booking_id = await creation.create_booking(transaction, user, body)
-    return await get_booking_read(transaction, booking_id)
+    return await creation.create_booking(transaction, user, body)
 
 
 @router.get("/bookings/{booking_id}")

@@ -1,7 +1,7 @@
 """Reads bookings as screens show them."""
 
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -44,8 +44,20 @@ DETAIL_QUERY: Any = (
     .join(Branch, col(Branch.id) == Booking.branch_id)
     .outerjoin(Receipt, col(Receipt.booking_id) == Booking.id)
 )
-DETAIL_BY_ID_QUERY = DETAIL_QUERY.where(Booking.id == bindparam("booking_id"))
+DETAIL_BY_ID_QUERY = DETAIL_QUERY.where(Booking.id == bindparam("id"))
 CLOSED_STATUSES = [BookingStatus.COMPLETED, BookingStatus.CANCELLED, BookingStatus.NO_SHOW]
+
+
+class DetailRow(NamedTuple):
+    """The columns of `DETAIL_QUERY`."""
+
+    booking: Booking
+    staff_name: str
+    user_name: str | None
+    user_phone: str | None
+    store: Store
+    branch: Branch | BranchContact
+    receipt: Receipt | None = None
 
 
 def build_entry_fields(
@@ -78,26 +90,31 @@ async def fetch_entries(transaction: Transaction, statement: Any) -> list[Bookin
     return [BookingEntry(**build_entry_fields(transaction.now, *row)) for row in rows]
 
 
-async def build_booking_reads(transaction: Transaction, rows: list[Any]) -> list[BookingRead]:
-    """Takes rows of `DETAIL_QUERY`."""
-    now = transaction.now
-    waiting = [booking for booking, *_ in rows if booking.status == BookingStatus.WAITING]
+def build_booking_read(
+    transaction: Transaction, row: DetailRow, queue: list[Booking]
+) -> BookingRead:
+    booking, now = row.booking, transaction.now
+    return BookingRead(
+        **build_entry_fields(now, booking, row.staff_name, row.user_name, row.user_phone),
+        store=build_store_summary(transaction, row.store),
+        branch=BranchContact.model_validate(row.branch),
+        queue=calculate_queue_position(booking, queue, now),
+        reminder_times=list_pending_reminder_times(booking, now),
+        due_satang=booking.due_satang,
+        held_satang=booking.held_satang,
+        cancellation_forfeit_satang=calculate_cancellation_forfeit(booking, now),
+        refund_deadline=get_refund_deadline(booking),
+        receipt=ReceiptRead.model_validate(row.receipt) if row.receipt else None,
+    )
+
+
+async def fetch_booking_reads(
+    transaction: Transaction, statement: Any, **params: object
+) -> list[BookingRead]:
+    rows = [DetailRow(*row) for row in await transaction.session.exec(statement, params=params)]
+    waiting = [row.booking for row in rows if row.booking.status == BookingStatus.WAITING]
     queue = await load_queues(transaction, waiting, {booking.staff_id for booking in waiting})
-    return [
-        BookingRead(
-            **build_entry_fields(now, booking, staff_name, user_name, user_phone),
-            store=build_store_summary(transaction, store),
-            branch=BranchContact.model_validate(branch),
-            queue=calculate_queue_position(booking, queue, now),
-            reminder_times=list_pending_reminder_times(booking, now),
-            due_satang=booking.due_satang,
-            held_satang=booking.held_satang,
-            cancellation_forfeit_satang=calculate_cancellation_forfeit(booking, now),
-            refund_deadline=get_refund_deadline(booking),
-            receipt=ReceiptRead.model_validate(receipt) if receipt else None,
-        )
-        for booking, staff_name, user_name, user_phone, store, branch, receipt in rows
-    ]
+    return [build_booking_read(transaction, row, queue) for row in rows]
 
 
 def list_pending_reminder_times(booking: Booking, now: datetime) -> list[datetime]:
@@ -106,8 +123,7 @@ def list_pending_reminder_times(booking: Booking, now: datetime) -> list[datetim
 
 
 async def get_booking_read(transaction: Transaction, booking_id: UUID) -> BookingRead:
-    rows = await transaction.session.exec(DETAIL_BY_ID_QUERY, params={"booking_id": booking_id})
-    [booking_read] = await build_booking_reads(transaction, rows.all())
+    [booking_read] = await fetch_booking_reads(transaction, DETAIL_BY_ID_QUERY, id=booking_id)
     return booking_read
 
 
@@ -119,5 +135,5 @@ async def list_customer_bookings(
         Booking.customer_id == customer_id,
         IS_ACTIVE if params.is_upcoming else col(Booking.status).in_(CLOSED_STATUSES),
     )
-    rows = await transaction.session.exec(order.select_page(statement, params))
-    return order.build_page(await build_booking_reads(transaction, rows.all()), params)
+    booking_reads = await fetch_booking_reads(transaction, order.select_page(statement, params))
+    return order.build_page(booking_reads, params)

@@ -12,14 +12,14 @@ from tamnat.transaction import Transaction
 
 
 async def get_service(transaction: Transaction, *, store_id: UUID, service_id: UUID) -> Service:
-    service = await transaction.session.get(Service, service_id)
+    service = await transaction.find_row(Service, service_id)
     if service is None or service.store_id != store_id:
         raise NotFoundError("service", service_id)
     return service
 
 
 async def get_staff(transaction: Transaction, *, branch_id: UUID, staff_id: UUID) -> Staff:
-    staff = await transaction.session.get(Staff, staff_id)
+    staff = await transaction.find_row(Staff, staff_id)
     if staff is None or staff.branch_id != branch_id:
         raise NotFoundError("staff", staff_id)
     return staff

@@ -69,7 +69,7 @@ async def count_unread_messages(transaction: Transaction, inbox: Inbox) -> int:
 
 async def get_header(transaction: Transaction, participant: Participant) -> ConversationHeader:
     store = await get_store(transaction, participant.key.store_id)
-    customer = await transaction.session.get_one(User, participant.key.customer_id)
+    customer = await transaction.get_row(User, participant.key.customer_id)
     contact_phone = customer.phone
     if participant.side == ChatSide.CUSTOMER:
         branches = await list_branches(transaction, store.id)

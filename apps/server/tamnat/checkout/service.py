@@ -30,7 +30,7 @@ async def find_checkout_voucher(
     transaction: Transaction, booking: Booking, code: str | None
 ) -> Voucher | None:
     voucher_id = booking.voucher_id
-    booked_voucher = await transaction.session.get(Voucher, voucher_id) if voucher_id else None
+    booked_voucher = await transaction.find_row(Voucher, voucher_id) if voucher_id else None
     if not code or (booked_voucher and booked_voucher.code == code):
         return booked_voucher
     if booked_voucher or booking.customer_key is None:
@@ -72,7 +72,7 @@ async def quote_checkout(
     voucher = await find_checkout_voucher(transaction, booking, params.voucher_code)
     quote = await build_quote(transaction, store, booking, voucher, params.final_price_satang)
     if booking.customer_key:
-        membership = await transaction.session.get(Membership, booking.customer_key)
+        membership = await transaction.find_row(Membership, booking.customer_key)
         quote.level = membership.level if membership else Level.SILVER
     return quote
 
@@ -92,7 +92,7 @@ def check_payment(booking: Booking, quote: CheckoutQuote, body: CheckoutRequest)
 async def is_repeated_request(transaction: Transaction, booking: Booking, request_id: UUID) -> bool:
     if booking.status != BookingStatus.COMPLETED:
         return False
-    return (await transaction.session.get_one(Receipt, booking.id)).request_id == request_id
+    return (await transaction.get_row(Receipt, booking.id)).request_id == request_id
 
 
 async def complete_booking(

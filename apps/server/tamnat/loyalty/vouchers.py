@@ -18,7 +18,7 @@ def build_voucher_read(voucher: Voucher, now: datetime) -> VoucherRead:
 
 
 async def build_voucher_lookup(transaction: Transaction, voucher: Voucher) -> VoucherLookup:
-    customer = await transaction.session.get_one(User, voucher.customer_id)
+    customer = await transaction.get_row(User, voucher.customer_id)
     status = voucher.get_status(transaction.now)
     return VoucherLookup(**dict(voucher), status=status, customer_name=customer.name)
 

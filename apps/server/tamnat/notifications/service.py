@@ -93,7 +93,7 @@ async def mark_notifications_read(
 
 
 async def get_preferences(transaction: Transaction, user_id: UUID) -> Preferences:
-    stored_preference = await transaction.session.get(NotificationPreference, user_id)
+    stored_preference = await transaction.find_row(NotificationPreference, user_id)
     return Preferences.model_validate(stored_preference or NotificationPreference(user_id=user_id))
 
 

@@ -75,7 +75,7 @@ async def save_reply(
     review = await transaction.lock_row(Review, review_id)
     if review.store_id != store_id:
         raise NotFoundError("review", review_id)
-    author = await transaction.session.get_one(User, review.customer_id)
+    author = await transaction.get_row(User, review.customer_id)
     if review.reply is None and author.deleted_at is None:
         store = await get_store(transaction, store_id)
         content = NotificationContent(

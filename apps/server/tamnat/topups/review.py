@@ -26,7 +26,7 @@ from tamnat.wallet.service import (
 
 
 async def get_topup(transaction: Transaction, store_id: UUID, topup_id: int) -> WalletEntry:
-    entry = await transaction.session.get(WalletEntry, topup_id)
+    entry = await transaction.find_row(WalletEntry, topup_id)
     if entry is None or entry.store_id != store_id or entry.type != WalletEntryType.TOPUP:
         raise NotFoundError("top-up", topup_id)
     return entry

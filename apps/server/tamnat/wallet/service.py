@@ -33,7 +33,7 @@ def check_expected_amount(name: str, expected_satang: int | None, actual_satang:
 
 
 async def get_balance_satang(transaction: Transaction, key: CustomerKey) -> int:
-    wallet = await transaction.session.get(Wallet, key)
+    wallet = await transaction.find_row(Wallet, key)
     return wallet.balance_satang if wallet else 0
 
 

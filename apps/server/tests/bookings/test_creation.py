@@ -12,6 +12,10 @@ async def test_booking_without_deposit_is_confirmed(booking):
     assert (format_time(booking["start"]), format_time(booking["end"])) == ("14:00", "15:00")
 
 
+async def test_response_equals_stored_booking(customer_client, booking):
+    assert await customer_client.get_json(f"/bookings/{booking['id']}") == booking
+
+
 async def test_booking_can_start_when_another_ends(other_client, booking, request_booking):
     assert (await request_booking(other_client, "15:00")).status_code == 201
 

@@ -78,7 +78,7 @@ async def test_approval_confirms_hold_that_commits_during_it(
     )
 
     async with begin_transaction(context) as transaction:
-        booking_id = await creation.create_booking(transaction, client.user, body)
+        booking_id = (await creation.create_booking(transaction, client.user, body)).id
         approval = asyncio.create_task(deposit_account.approve_topup(topup))
         await wait_for_blocked_query(context.engine)
     await approval
