@@ -13,6 +13,7 @@ import { th } from 'date-fns/locale/th';
 
 const BANGKOK_OFFSET_HOURS = 7;
 const BUDDHIST_ERA_OFFSET_YEARS = 543;
+const NIGHT_END_HOUR = 5;
 
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -69,13 +70,15 @@ export function formatDateRange({ firstDate, lastDate }) {
   return [...new Set([firstDate, lastDate])].map(formatShortDate).join(' – ');
 }
 
-/** "วันนี้", "พรุ่งนี้" or "เมื่อวาน", and otherwise the result of `formatOtherDate`. */
+/** "วันนี้", "คืนนี้", "พรุ่งนี้" or "เมื่อวาน", and otherwise the result of `formatOtherDate`. */
 export function formatRelativeDate(date, formatOtherDate = formatShortDate) {
   const today = getToday();
+  // In the evening, "พรุ่งนี้ 01:00" is read as the following night.
+  const isComingNight = getHour(date) < NIGHT_END_HOUR && getHour(Date.now()) >= NIGHT_END_HOUR;
   const labelsByDate = {
     [shiftDate(today, -1)]: 'เมื่อวาน',
     [today]: 'วันนี้',
-    [shiftDate(today, 1)]: 'พรุ่งนี้',
+    [shiftDate(today, 1)]: isComingNight ? 'คืนนี้' : 'พรุ่งนี้',
   };
   return labelsByDate[toDate(date)] ?? formatOtherDate(date);
 }

@@ -39,10 +39,17 @@ test('shifting a date crosses the end of a year', () => {
 test.each([
   ['2027-01-15T13:20:00+07:00', 'วันนี้ 13:20 น.'],
   ['2027-01-14T23:59:00+07:00', 'เมื่อวาน 23:59 น.'],
+  ['2027-01-16T01:00:00+07:00', 'พรุ่งนี้ 01:00 น.'],
   ['2027-01-20T09:00:00+07:00', '20 ม.ค. 09:00 น.'],
   ['2026-12-20T09:00:00+07:00', '20 ธ.ค. 2569 09:00 น.'],
 ])('%s is described relative to today as %s', (instant, expectedText) => {
   expect(formatDateTime(instant)).toBe(expectedText);
+});
+
+test('before midnight, 01:00 on the next date is described as tonight', () => {
+  Date.now.mockReturnValue(Date.parse('2027-01-15T23:10:00+07:00'));
+
+  expect(formatDateTime('2027-01-16T01:00:00+07:00')).toBe('คืนนี้ 01:00 น.');
 });
 
 test.each([
