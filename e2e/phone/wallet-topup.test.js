@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { createBooking, createShop, createUser, savePaymentSettings } from '../support/factories';
+import { parseTime } from '../support/server';
 import { createTopup } from '../support/walletFactories';
 import { fillField, pressButton, pressRadio } from './support/actions';
-import { launchApp, quitApp, server } from './support/app';
+import { launchApp, quitApp, server, setTime } from './support/app';
 import { createPickedImage, device } from './support/device';
 import { dropNextPostResponse } from './support/droppedResponse';
 import { networkLink } from './support/networkLink';
@@ -33,9 +34,18 @@ async function pickSlip(source = 'เลือกจากคลังรูป'
   await pressButton(source);
 }
 
-async function approvePendingTopup() {
+async function getPendingTopup() {
   const { items } = await shop.owner.get(`/stores/${shop.store.id}/topups/pending`);
-  await shop.owner.post(`/stores/${shop.store.id}/topups/${items[0].id}/approve`);
+  return items[0];
+}
+
+async function approvePendingTopup() {
+  const { id } = await getPendingTopup();
+  await shop.owner.post(`/stores/${shop.store.id}/topups/${id}/approve`);
+}
+
+function rejectTopup({ id }) {
+  return shop.owner.post(`/stores/${shop.store.id}/topups/${id}/reject`, { reason: 'รูปสลิปไม่ชัด' });
 }
 
 test('a submitted slip shows as pending and leaves the balance unchanged', async () => {
@@ -51,6 +61,31 @@ test('a submitted slip shows as pending and leaves the balance unchanged', async
     /รอตรวจสลิป/,
   );
   expect(screen.getByText('฿0.00')).toBeOnTheScreen();
+});
+
+test('a customer who has never booked tops up from the shop', async () => {
+  launchApp({ user: customer, path: `/shops/${shop.store.id}` });
+  await pressButton('กระเป๋าเงินและแต้ม');
+  await pressButton('เติมเงิน');
+  await pressRadio('฿500');
+
+  await pressButton('โอนแล้ว แนบสลิป');
+  await pressButton('เลือกจากคลังรูป');
+  await pressButton('ส่งสลิป ฿500');
+
+  expect(await screen.findByText('ส่งสลิปให้ร้านแล้ว')).toBeOnTheScreen();
+});
+
+test('a rejection replaces the heading of the open confirmation', async () => {
+  openTopup();
+  await pressRadio('฿500');
+  await pickSlip();
+  await pressButton('ส่งสลิป ฿500');
+  await screen.findByText('ส่งสลิปให้ร้านแล้ว');
+
+  await rejectTopup(await getPendingTopup());
+
+  expect(await screen.findByRole('heading', { name: 'ร้านไม่อนุมัติสลิปนี้' })).toBeOnTheScreen();
 });
 
 test('approval of 1,000 baht at a 5% tier adds 1,050 baht to the open wallet', async () => {
@@ -192,4 +227,43 @@ test("a hold's default amount survives a restart with its slip", async () => {
   openTopup();
 
   expect(await screen.findByRole('button', { name: 'ส่งสลิป ฿150' })).toBeEnabled();
+});
+
+test("reopening the shop's link leads back to an unpaid hold", async () => {
+  await createBooking(customer, shop);
+  launchApp({ user: customer, path: `/shops/${shop.store.id}` });
+
+  await pressButton('รอมัดจำ');
+
+  expect(await screen.findByRole('button', { name: 'เติมเงินเพื่อจ่ายมัดจำ' })).toBeOnTheScreen();
+});
+
+test('a hold shows why the latest slip was rejected', async () => {
+  await rejectTopup(await createTopup(server, customer, shop));
+
+  await openUnpaidHold();
+
+  expect(await screen.findByText('รูปสลิปไม่ชัด')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'ส่งสลิปใหม่' })).toBeOnTheScreen();
+});
+
+test('the top-up form reports that its hold has expired', async () => {
+  await openUnpaidHold();
+  await pressButton('เติมเงินเพื่อจ่ายมัดจำ');
+  await screen.findByText(/^เราเก็บเวลานัดไว้ให้อีก \d/);
+
+  await setTime(parseTime('09:15'));
+
+  expect(await screen.findByText('หมดเวลาจ่ายมัดจำแล้ว')).toBeOnTheScreen();
+});
+
+test('an expired hold shows the balance once its slip is approved', async () => {
+  await createTopup(server, customer, shop, { amountBaht: 150 });
+  await openUnpaidHold();
+  await setTime(parseTime('09:15'));
+  await screen.findByText(/^ร้านกำลังตรวจสลิปของคุณ ไม่ต้องโอนซ้ำ/);
+
+  await approvePendingTopup();
+
+  expect(await screen.findByText(/^คุณมี ฿150 ในกระเป๋าร้านนี้/)).toBeOnTheScreen();
 });

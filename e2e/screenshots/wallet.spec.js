@@ -99,7 +99,8 @@ captureScreen('topup-invalid-amount', async ({ page, openApp, seed }) => {
 
 captureScreen('topup-hold', async ({ page, openApp, server, seed }) => {
   const { login } = await createUser(server);
-  await openApp(`/wallets/${seed.store.id}/topup?shortfallSatang=10000`, login);
+  const query = 'shortfallSatang=10000&holdExpiresAt=2027-01-15T07:07:00Z';
+  await openApp(`/wallets/${seed.store.id}/topup?${query}`, login);
   await waitForText(page, 'ได้รับ ฿100');
 });
 

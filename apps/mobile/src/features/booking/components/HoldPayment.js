@@ -46,7 +46,22 @@ export function HoldPayment({ booking }) {
       );
     }
     const openTopup = () =>
-      navigation.navigate('Topup', { storeId, shortfallSatang: `${uncoveredSatang}` });
+      navigation.navigate('Topup', {
+        storeId,
+        shortfallSatang: `${uncoveredSatang}`,
+        holdExpiresAt: booking.holdExpiresAt,
+      });
+    const [latestEntry] = entries;
+    if (latestEntry?.status === 'rejected') {
+      return (
+        <>
+          <Notice tone="error" title="ร้านไม่อนุมัติสลิปล่าสุด">
+            {latestEntry.rejectReason}
+          </Notice>
+          <Button needsNetwork label="ส่งสลิปใหม่" onPress={openTopup} />
+        </>
+      );
+    }
     return <Button needsNetwork icon="plus" label="เติมเงินเพื่อจ่ายมัดจำ" onPress={openTopup} />;
   }
 

@@ -7,9 +7,11 @@ import { formatRelativeDate, formatTime } from '../../../lib/dates';
 import { colors, radii, spacing } from '../../../theme';
 import { STATUS_PILLS } from '../statuses';
 
-export function NextBookingCard() {
+/** `storeId` limits it to one store's bookings. */
+export function NextBookingCard({ storeId }) {
   const navigation = useNavigation();
-  const booking = useOwnBookingsQuery({ isUpcoming: true }).data?.[0];
+  const { data: bookings } = useOwnBookingsQuery({ isUpcoming: true });
+  const booking = bookings?.find(({ store }) => !storeId || store.id === storeId);
   if (!booking) {
     return null;
   }

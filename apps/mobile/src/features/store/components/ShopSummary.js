@@ -1,13 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PromotionNotice } from './PromotionNotice';
 import { RatingSummary } from '../../../components/RatingSummary';
-import { Icon, OptionSheet, Pill, Row, Stack, Text, TextLink } from '../../../components/ui';
+import {
+  Icon,
+  OptionSheet,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  TextLink,
+  Touchable,
+} from '../../../components/ui';
 import { formatDateTime, formatTime } from '../../../lib/dates';
 import { formatDistance } from '../../../lib/numbers';
 import { joinParts } from '../../../lib/text';
+import { useIsSignedIn } from '../../../state/session';
 import { colors, radii } from '../../../theme';
+import { NextBookingCard } from '../../booking/components/NextBookingCard';
 
 function OpenStatus({ branch: { isOpen, openStatusChangesAt } }) {
   return (
@@ -33,7 +45,7 @@ function BranchSelector({ branches, branch, onChange }) {
     detail: joinParts(formatDistance(distanceMeters), address),
   }));
   return (
-    <Row padding="md" style={styles.branch}>
+    <Row padding="md" style={styles.box}>
       <Icon name="map-marker-outline" />
       <Text grow variant="strong">
         {joinParts(branch.name, formatDistance(branch.distanceMeters))}
@@ -54,7 +66,23 @@ function BranchSelector({ branches, branch, onChange }) {
   );
 }
 
+function StoreAccountLink({ storeId }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable style={styles.box} onPress={() => navigation.navigate('StoreAccount', { storeId })}>
+      <Row padding="md">
+        <Icon name="wallet-outline" />
+        <Text grow variant="strong">
+          กระเป๋าเงินและแต้ม
+        </Text>
+        <Icon name="chevron-right" color="secondaryText" />
+      </Row>
+    </Touchable>
+  );
+}
+
 export function ShopSummary({ shop, branch, onBranchChange }) {
+  const isSignedIn = useIsSignedIn();
   return (
     <Stack gap="sm">
       <View>
@@ -66,7 +94,9 @@ export function ShopSummary({ shop, branch, onBranchChange }) {
           <OpenStatus branch={branch} />
         </Row>
       </View>
+      {isSignedIn && <NextBookingCard storeId={shop.store.id} />}
       <BranchSelector branches={shop.branches} branch={branch} onChange={onBranchChange} />
+      <StoreAccountLink storeId={shop.store.id} />
       {shop.promotions.map((promotion) => (
         <PromotionNotice key={promotion.id} promotion={promotion} />
       ))}
@@ -75,5 +105,5 @@ export function ShopSummary({ shop, branch, onBranchChange }) {
 }
 
 const styles = StyleSheet.create({
-  branch: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.md },
+  box: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.md },
 });

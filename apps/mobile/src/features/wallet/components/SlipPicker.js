@@ -70,10 +70,9 @@ function UploadStatus({ file, upload, onRetry, onReplace }) {
 }
 
 /** Picks and uploads a slip. `slip` is as in `useTopupDraft`. */
-export function SlipPicker({ slip, onChange }) {
+export function SlipPicker({ slip, isSheetOpen, onSheetOpenChange, onChange }) {
   const upload = useUploadMutation('slip');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = () => setIsSheetOpen(true);
+  const openSheet = () => onSheetOpenChange(true);
 
   // Otherwise an upload in progress would restore a slip that was discarded.
   const { reset: resetUpload } = upload;
@@ -108,7 +107,7 @@ export function SlipPicker({ slip, onChange }) {
       )}
       {slip?.image && <UploadedSlip image={slip.image} onReplace={openSheet} />}
       {isSheetOpen && (
-        <AttachSheet title="แนบสลิป" onPick={uploadFile} onClose={() => setIsSheetOpen(false)} />
+        <AttachSheet title="แนบสลิป" onPick={uploadFile} onClose={() => onSheetOpenChange(false)} />
       )}
     </>
   );

@@ -1,20 +1,16 @@
+import { useRef, useState } from 'react';
+
 import { AmountPicker } from './AmountPicker';
 import { DiscardDraftButton } from './DiscardDraftButton';
+import { HoldNotice } from './HoldNotice';
 import { SlipPicker } from './SlipPicker';
 import { TopupQuoteNotice } from './TopupQuoteNotice';
 import { TopupSuccess } from './TopupSuccess';
 import { TransferDetails } from './TransferDetails';
 import { useSubmitTopupMutation } from '../../../api/topups';
-import {
-  Button,
-  ErrorNotice,
-  Footer,
-  Notice,
-  ScrollBody,
-  SectionHeader,
-} from '../../../components/ui';
+import { Button, ErrorNotice, Footer, ScrollBody, SectionHeader } from '../../../components/ui';
 import { playSuccessHaptic } from '../../../lib/haptics';
-import { formatBaht, formatSatang } from '../../../lib/money';
+import { formatBaht } from '../../../lib/money';
 import { calculateRequiredBaht, listPresets, topupAmountSchema } from '../topupRules';
 import { useTopupDraft } from '../useTopupDraft';
 
@@ -25,12 +21,13 @@ function getSubmitLabel(amountBaht, slip) {
   return slip?.image ? `ส่งสลิป ${formatBaht(amountBaht)}` : 'แนบสลิปก่อนส่ง';
 }
 
-/** `shortfallSatang` is what an unpaid hold lacks, or 0 if there is none. */
-export function TopupForm({ storeId, settings, shortfallSatang }) {
+/** `hold` is the `{ shortfallSatang, expiresAt }` of an unpaid hold, or null. */
+export function TopupForm({ storeId, settings, hold }) {
   const draft = useTopupDraft(storeId);
   const mutation = useSubmitTopupMutation(storeId, { onSuccess: draft.discardDraft });
-  const hasHold = shortfallSatang > 0;
-  const requiredBaht = hasHold ? calculateRequiredBaht(shortfallSatang) : undefined;
+  const scrollRef = useRef(null);
+  const [isSlipSheetOpen, setIsSlipSheetOpen] = useState(false);
+  const requiredBaht = hold ? calculateRequiredBaht(hold.shortfallSatang) : undefined;
   const amountText = draft.amountText ?? `${requiredBaht ?? ''}`;
   const amountBaht = topupAmountSchema.safeParse(amountText).data;
 
@@ -43,26 +40,26 @@ export function TopupForm({ storeId, settings, shortfallSatang }) {
     }
   }
 
+  function handleAttachPress() {
+    // The upload's progress and errors are at the end of the form.
+    scrollRef.current.scrollToEnd();
+    setIsSlipSheetOpen(true);
+  }
+
   function handleSubmit() {
     const body = { requestId: draft.slip.requestId, slipKey: draft.slip.image.key, amountBaht };
     mutation.mutate(body, { onSuccess: playSuccessHaptic });
   }
 
   if (mutation.isSuccess) {
-    return <TopupSuccess storeId={storeId} submittedEntry={mutation.data} hasHold={hasHold} />;
+    return (
+      <TopupSuccess storeId={storeId} submittedEntry={mutation.data} hasHold={hold !== null} />
+    );
   }
   return (
     <>
-      <ScrollBody>
-        {hasHold && (
-          <Notice
-            tone="warning"
-            icon="timer-sand"
-            title={`มัดจำยังขาดอีก ${formatSatang(shortfallSatang)}`}
-          >
-            เติมอย่างน้อยเท่ายอดนี้ หากร้านอนุมัติทันเวลา การจองจะยืนยันเอง
-          </Notice>
-        )}
+      <ScrollBody ref={scrollRef}>
+        {hold && <HoldNotice hold={hold} />}
         <SectionHeader title="1. เลือกจำนวนเงิน" />
         <AmountPicker
           presets={listPresets(settings.tiers, requiredBaht)}
@@ -73,18 +70,32 @@ export function TopupForm({ storeId, settings, shortfallSatang }) {
         <SectionHeader title="2. โอนเงินให้ร้าน" />
         <TransferDetails settings={settings} amountBaht={amountBaht} />
         <SectionHeader title="3. แนบสลิป" />
-        <SlipPicker slip={draft.slip} onChange={handleSlipChange} />
+        <SlipPicker
+          slip={draft.slip}
+          isSheetOpen={isSlipSheetOpen}
+          onSheetOpenChange={setIsSlipSheetOpen}
+          onChange={handleSlipChange}
+        />
         <DiscardDraftButton storeId={storeId} />
       </ScrollBody>
       <Footer>
         <ErrorNotice error={mutation.error} />
-        <Button
-          needsNetwork
-          label={getSubmitLabel(amountBaht, draft.slip)}
-          disabled={!amountBaht || !draft.slip?.image}
-          isLoading={mutation.isPending}
-          onPress={handleSubmit}
-        />
+        {amountBaht && !draft.slip ? (
+          <Button
+            needsNetwork
+            icon="image-plus-outline"
+            label="โอนแล้ว แนบสลิป"
+            onPress={handleAttachPress}
+          />
+        ) : (
+          <Button
+            needsNetwork
+            label={getSubmitLabel(amountBaht, draft.slip)}
+            disabled={!amountBaht || !draft.slip?.image}
+            isLoading={mutation.isPending}
+            onPress={handleSubmit}
+          />
+        )}
       </Footer>
     </>
   );

@@ -6,8 +6,12 @@ import { DiscardDraftButton } from '../components/DiscardDraftButton';
 import { TopupForm } from '../components/TopupForm';
 import { canTopUp } from '../topupRules';
 
+/** An unpaid hold passes `shortfallSatang` and `holdExpiresAt`. */
 export function TopupScreen({ navigation, route }) {
-  const { storeId, shortfallSatang = '' } = route.params;
+  const { storeId, shortfallSatang: shortfallText = '', holdExpiresAt } = route.params;
+  const shortfallSatang = parseInteger(shortfallText);
+  const hold =
+    shortfallSatang && holdExpiresAt ? { shortfallSatang, expiresAt: holdExpiresAt } : null;
   const accountQuery = useStoreAccountQuery(storeId);
   const settingsQuery = usePaymentSettingsQuery(storeId);
   const openChat = () => navigation.navigate('ChatThread', { storeId });
@@ -15,12 +19,7 @@ export function TopupScreen({ navigation, route }) {
     <QueryScreen query={accountQuery.data ? settingsQuery : accountQuery} title="เติมเงิน">
       {(settings) =>
         canTopUp(accountQuery.data) ? (
-          <TopupForm
-            key={storeId}
-            storeId={storeId}
-            settings={settings}
-            shortfallSatang={parseInteger(shortfallSatang) ?? 0}
-          />
+          <TopupForm key={storeId} storeId={storeId} settings={settings} hold={hold} />
         ) : (
           <ScrollBody>
             <EmptyState

@@ -26,7 +26,7 @@ function OwnWallets() {
           <EmptyState
             icon="wallet-outline"
             title="ยังไม่มีกระเป๋าเงิน"
-            message="เมื่อจองกับร้านใด กระเป๋าเงินและบัตรสมาชิกของร้านนั้นจะแสดงที่นี่"
+            message="เมื่อจองหรือเติมเงินกับร้านใด กระเป๋าเงินและบัตรสมาชิกของร้านนั้นจะแสดงที่นี่"
             action={{ label: 'ค้นหาร้าน', onPress: () => navigation.navigate('Home') }}
           />
         }
