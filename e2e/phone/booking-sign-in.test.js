@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { createShop, createUser } from '../support/factories';
+import { parseTime } from '../support/server';
 import { fillField, pressButton } from './support/actions';
-import { launchApp, quitApp, server } from './support/app';
+import { launchApp, quitApp, server, setTime } from './support/app';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
@@ -69,6 +70,17 @@ test('a wrong e-mail code is explained', async () => {
   await pressButton('ยืนยันรหัส');
 
   expect(await screen.findByText(/รหัสไม่ถูกต้อง/)).toBeOnTheScreen();
+});
+
+test('a new e-mail code can be requested after a minute', async () => {
+  launchApp();
+  await requestEmailCode();
+  await setTime(parseTime('09:05'));
+
+  await pressButton('ขอรหัสใหม่');
+
+  expect(await screen.findByText('ส่งรหัสใหม่แล้ว')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^ขอรหัสใหม่ได้ใน/ })).toBeDisabled();
 });
 
 test('a landline is refused as a mobile number, with the reason', async () => {

@@ -2,25 +2,14 @@ import { selectWorkplace } from '@tamnat/mobile/src/state/operatorSelection';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createBooking, createShop, createUser } from '../support/factories';
+import { callBooking, checkInBooking, createBookedShop } from '../support/frontDesk';
 import { pressButton } from './support/actions';
 import { server } from './support/app';
 import { networkLink } from './support/networkLink';
 import { launchWithPush, waitForAlert } from './support/push';
 
-async function createConfirmedBooking() {
-  const shop = await createShop(server);
-  const customer = await createUser(server);
-  const booking = await createBooking(customer, shop);
-  return {
-    ...shop,
-    customer,
-    booking,
-    checkIn: () => shop.owner.post(`/bookings/${booking.id}/check-in`),
-  };
-}
-
 /** Launches the app by a tap on a system notification of `kind`. */
-function launchByAlert(user, kind, { store, branch, service, booking }) {
+function launchByAlert(user, kind, { store, branch, service }, booking) {
   const subject = {
     storeId: store.id,
     branchId: branch.id,
@@ -42,21 +31,21 @@ function isSwitchOn(label) {
 }
 
 test('the bell counts a notification as it arrives', async () => {
-  const { customer, checkIn } = await createConfirmedBooking();
+  const { shop, customer, booking } = await createBookedShop(server);
   await customer.post('/me/notifications/read');
   await launchWithPush({ user: customer });
 
-  await checkIn();
+  await checkInBooking(shop, booking);
 
   expect(await screen.findByLabelText('การแจ้งเตือน ยังไม่อ่าน 1 รายการ')).toBeOnTheScreen();
 });
 
 test('a row that arrives in the open inbox opens its booking, and is then read', async () => {
-  const { customer, checkIn } = await createConfirmedBooking();
+  const { shop, customer, booking } = await createBookedShop(server);
   await customer.post('/me/notifications/read');
   await launchWithPush({ user: customer });
   await pressButton('การแจ้งเตือน');
-  await checkIn();
+  await checkInBooking(shop, booking);
 
   await pressButton(/^ยังไม่อ่าน · /);
 
@@ -67,9 +56,9 @@ test('a row that arrives in the open inbox opens its booking, and is then read',
 });
 
 test('every notification can be marked as read at once', async () => {
-  const { owner, customer, booking, checkIn } = await createConfirmedBooking();
-  await checkIn();
-  await owner.post(`/bookings/${booking.id}/call`);
+  const { shop, customer, booking } = await createBookedShop(server);
+  await checkInBooking(shop, booking);
+  await callBooking(shop, booking);
   await launchWithPush({ user: customer, path: '/notifications' });
 
   await pressButton('อ่านทั้งหมด');
@@ -79,9 +68,9 @@ test('every notification can be marked as read at once', async () => {
 });
 
 test('a tap on a system notification opens its booking', async () => {
-  const { customer, checkIn } = await createConfirmedBooking();
+  const { shop, customer, booking } = await createBookedShop(server);
   const { pushService } = await launchWithPush({ user: customer });
-  await checkIn();
+  await checkInBooking(shop, booking);
 
   pushService.pressAlert(await waitForAlert(pushService));
 
@@ -89,9 +78,9 @@ test('a tap on a system notification opens its booking', async () => {
 });
 
 test('without permission, a notification is a toast that opens its booking', async () => {
-  const { customer, checkIn } = await createConfirmedBooking();
+  const { shop, customer, booking } = await createBookedShop(server);
   const { pushService } = await launchWithPush({ user: customer, push: { status: 'denied' } });
-  await checkIn();
+  await checkInBooking(shop, booking);
 
   await pressButton('เปิดดู');
 
@@ -111,9 +100,10 @@ test.each([
 ])(
   'a tap on a %s notification launches the app on its subject',
   async (kind, login, expectedRole, expectedState) => {
-    const fixture = await createConfirmedBooking();
+    const { shop, customer, booking } = await createBookedShop(server);
+    const usersByLogin = { customer, owner: shop.owner };
 
-    await launchByAlert(fixture[login], kind, fixture);
+    await launchByAlert(usersByLogin[login], kind, shop, booking);
 
     expect(await screen.findByRole(expectedRole, expectedState)).toBeOnTheScreen();
   },
@@ -161,7 +151,7 @@ test('two toggles in quick succession are both saved', async () => {
   );
 });
 
-test('a toggle that could not be saved goes back, with the reason', async () => {
+test('a toggle that could not be saved reverts, with the reason', async () => {
   await launchWithPush({ user: await createUser(server), path: '/notifications/settings' });
   const toggle = await screen.findByLabelText('โปรโมชัน');
   networkLink.setReachable(false);

@@ -20,6 +20,12 @@ async function openWaitingBooking(bookedShop, adapters) {
   await screen.findByRole('status', { name: 'กำลังรอคิว' });
 }
 
+async function openCancelledBooking() {
+  const { customer, booking } = await createBookedShop(server);
+  await customer.post(`/bookings/${booking.id}/cancel`);
+  await openBooking({ customer, booking });
+}
+
 test('Call turns the chip of a waiting booking to Called', async () => {
   const { shop, customer, booking } = await createBookedShop(server);
   await openWaitingBooking({ shop, customer, booking });
@@ -83,14 +89,24 @@ test('a customer reschedules to a time that overlaps the current one', async () 
 });
 
 test('book again opens the time step with the same service', async () => {
-  const { customer, booking } = await createBookedShop(server);
-  await customer.post(`/bookings/${booking.id}/cancel`);
-  await openBooking({ customer, booking });
+  await openCancelledBooking();
 
   await pressButton('จองอีกครั้ง');
 
   expect(await screen.findByRole('radio', { name: '14:00' })).toBeOnTheScreen();
   expect(screen.getByText('ตัดผม')).toBeOnTheScreen();
+});
+
+test('closing the steps of book again returns to the booking', async () => {
+  await openCancelledBooking();
+  await pressButton('จองอีกครั้ง');
+  await pressRadio('14:00');
+  await pressButton('ถัดไป');
+  await screen.findByText('ตรวจสอบการจอง');
+
+  await pressButton('ออกจากการจอง');
+
+  expect(await screen.findByRole('status', { name: 'ยกเลิกแล้ว' })).toBeOnTheScreen();
 });
 
 test('add to calendar opens a file with the start of the booking', async () => {

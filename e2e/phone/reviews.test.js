@@ -1,22 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 
-import { createBooking, createShop, createUser } from '../support/factories';
+import { createShop, createUser } from '../support/factories';
+import { createVisit } from '../support/walletFactories';
 import { fillField, pressButton, pressRadio, pressTab } from './support/actions';
 import { launchApp, server } from './support/app';
 
 async function openReviewForm() {
   const shop = await createShop(server);
   const customer = await createUser(server);
-  const path = `/bookings/${(await createBooking(customer, shop)).id}`;
-  await shop.owner.post(`${path}/check-in`);
-  await shop.owner.post(`${path}/complete`, {
-    requestId: randomUUID(),
-    counterSatang: 50_000,
-    counterMethod: 'cash',
-  });
-  launchApp({ user: customer, path });
+  await createVisit(customer, shop, { paidSatang: 50_000 });
+  launchApp({ user: customer, path: '/bookings' });
+  await pressTab('ที่ผ่านมา');
+  await pressButton('ตัดผม');
   await pressButton('เขียนรีวิว');
 }
 

@@ -6,14 +6,13 @@ import { selectWorkplace, setOperatorMode } from '../../state/operatorSelection'
 export function useModeSwitch() {
   const navigation = useNavigation();
   return {
-    /** `tab` is the name of the operator tab to open. */
-    enterOperatorMode({ storeId, branchId, tab }) {
+    /** `tab` is the name of the operator tab to open, and `route` opens above it. */
+    enterOperatorMode({ storeId, branchId, tab, route }) {
       selectWorkplace({ storeId, branchId });
       setOperatorMode(true);
-      const state = {
-        routes: [{ name: 'OperatorTabs', state: tab && { routes: [{ name: tab }] } }],
-      };
-      navigation.reset({ routes: [{ name: 'Operator', state }] });
+      const tabsRoute = { name: 'OperatorTabs', state: tab && { routes: [{ name: tab }] } };
+      const routes = route ? [tabsRoute, route] : [tabsRoute];
+      navigation.reset({ routes: [{ name: 'Operator', state: { routes } }] });
     },
 
     enterCustomerMode() {

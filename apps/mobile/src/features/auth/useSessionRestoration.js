@@ -24,9 +24,9 @@ export function useSessionRestoration(apiUrl) {
   useEffect(() => {
     async function handleUnauthenticated() {
       // A pending sign-out or account deletion revokes the token on purpose.
-      const mayBeIntended = queryClient.isMutating() > 0;
+      const hasPendingMutation = queryClient.isMutating() > 0;
       await endSession(adapters, { keepsLink: true });
-      if (!mayBeIntended) {
+      if (!hasPendingMutation) {
         await signInAutomatically(adapters);
       }
     }

@@ -1,70 +1,55 @@
-const getBookingDestination = ({ bookingId }) => ({
-  screen: 'BookingDetail',
-  params: { bookingId },
-});
+const getBookingRoute = ({ bookingId }) => ({ name: 'BookingDetail', params: { bookingId } });
 
 /**
- * The inbox icon of each `NotificationKind`, and the route that its subject opens. A destination
- * with `operatorTab` is in operator mode, where its `screen` opens above that tab.
+ * The inbox icon of each `NotificationKind`, and the route that its subject opens. A kind with
+ * `operatorTab` opens that tab in operator mode, with its route, if it has one, above it.
  */
 export const KINDS = {
-  reminder: { icon: 'alarm', tone: 'warning', getDestination: getBookingDestination },
-  queue: { icon: 'bullhorn-outline', getDestination: getBookingDestination },
-  booking: { icon: 'calendar-check-outline', getDestination: getBookingDestination },
+  reminder: { icon: 'alarm', tone: 'warning', getRoute: getBookingRoute },
+  queue: { icon: 'bullhorn-outline', getRoute: getBookingRoute },
+  booking: { icon: 'calendar-check-outline', getRoute: getBookingRoute },
   waitlist: {
     icon: 'calendar-clock-outline',
     tone: 'success',
-    getDestination: ({ storeId, branchId, serviceId, staffId, businessDate }) => ({
-      screen: 'BookTime',
+    getRoute: ({ storeId, branchId, serviceId, staffId, businessDate }) => ({
+      name: 'BookTime',
       params: { storeId, branchId, serviceId, date: businessDate, ...(staffId && { staffId }) },
     }),
   },
   wallet: {
     icon: 'wallet-outline',
-    getDestination: ({ storeId }) => ({
-      screen: 'StoreAccount',
-      params: { storeId, tab: 'wallet' },
-    }),
+    getRoute: ({ storeId }) => ({ name: 'StoreAccount', params: { storeId, tab: 'wallet' } }),
   },
   membership: {
     icon: 'crown-outline',
     tone: 'warning',
-    getDestination: ({ storeId }) => ({
-      screen: 'StoreAccount',
-      params: { storeId, tab: 'membership' },
-    }),
+    getRoute: ({ storeId }) => ({ name: 'StoreAccount', params: { storeId, tab: 'membership' } }),
   },
   promotion: {
     icon: 'tag-outline',
     tone: 'warning',
-    getDestination: ({ storeId }) => ({ screen: 'Shop', params: { storeId } }),
+    getRoute: ({ storeId }) => ({ name: 'Shop', params: { storeId } }),
   },
   review_reply: {
     icon: 'message-reply-text-outline',
-    getDestination: ({ storeId }) => ({ screen: 'Reviews', params: { storeId } }),
+    getRoute: ({ storeId }) => ({ name: 'Reviews', params: { storeId } }),
   },
   store_booking: {
     icon: 'storefront-outline',
-    getDestination: ({ bookingId }) => ({
-      operatorTab: 'Queue',
-      screen: 'OperatorBooking',
-      params: { bookingId },
-    }),
+    operatorTab: 'Queue',
+    getRoute: ({ bookingId }) => ({ name: 'OperatorBooking', params: { bookingId } }),
   },
-  store_topup: {
-    icon: 'receipt-text-check-outline',
-    tone: 'success',
-    getDestination: () => ({ operatorTab: 'Slips' }),
-  },
+  store_topup: { icon: 'receipt-text-check-outline', tone: 'success', operatorTab: 'Slips' },
   store_review: {
     icon: 'star-outline',
     tone: 'warning',
-    getDestination: () => ({ operatorTab: 'Store', screen: 'StoreReviews' }),
+    operatorTab: 'Store',
+    getRoute: () => ({ name: 'StoreReviews' }),
   },
-  // Only ever an alert: a chat message has no inbox row.
+  // An alert only: a chat message has no inbox row.
   chat_message: {
-    getDestination: ({ storeId, customerId }) => ({
-      screen: 'ChatThread',
+    getRoute: ({ storeId, customerId }) => ({
+      name: 'ChatThread',
       params: { storeId, customerId },
     }),
   },

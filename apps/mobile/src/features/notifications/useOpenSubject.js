@@ -11,36 +11,27 @@ import { useNavigation } from '@react-navigation/native';
 
 import { KINDS } from './kinds';
 import { useMarkNotificationsReadMutation } from '../../api/notifications';
-import {
-  selectWorkplace,
-  setOperatorMode,
-  useOperatorSelectionStore,
-} from '../../state/operatorSelection';
+import { useOperatorSelectionStore } from '../../state/operatorSelection';
+import { useModeSwitch } from '../auth/useModeSwitch';
 
 /** @returns {(data: AlertData) => void} Opens the subject, and marks its inbox row as read. */
 export function useOpenSubject() {
   const navigation = useNavigation();
-  const readMarking = useMarkNotificationsReadMutation();
-
-  function openOperatorDestination({ storeId, branchId }, { operatorTab, screen, params }) {
-    // A slip or a review belongs to no branch, so the operator's own selection stays.
-    const selectedBranchId = useOperatorSelectionStore.getState().branchId;
-    selectWorkplace({ storeId, branchId: branchId ?? selectedBranchId });
-    setOperatorMode(true);
-    const tabsRoute = { name: 'OperatorTabs', state: { routes: [{ name: operatorTab }] } };
-    const routes = screen ? [tabsRoute, { name: screen, params }] : [tabsRoute];
-    navigation.reset({ routes: [{ name: 'Operator', state: { routes } }] });
-  }
+  const { enterOperatorMode } = useModeSwitch();
+  const markReadMutation = useMarkNotificationsReadMutation();
 
   return ({ id, kind, subject }) => {
     if (id) {
-      readMarking.mutate({ notificationId: id });
+      markReadMutation.mutate({ notificationId: id });
     }
-    const destination = KINDS[kind].getDestination(subject);
-    if (destination.operatorTab) {
-      openOperatorDestination(subject, destination);
+    const { operatorTab, getRoute } = KINDS[kind];
+    const route = getRoute?.(subject);
+    if (operatorTab) {
+      // A slip or a review belongs to no branch, so the operator's own selection stays.
+      const branchId = subject.branchId ?? useOperatorSelectionStore.getState().branchId;
+      enterOperatorMode({ storeId: subject.storeId, branchId, tab: operatorTab, route });
     } else {
-      navigation.navigate(destination.screen, destination.params);
+      navigation.navigate(route.name, route.params);
     }
   };
 }

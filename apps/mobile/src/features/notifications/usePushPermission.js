@@ -14,10 +14,10 @@ export function usePushPermission() {
     queryFn: () => pushService.getPermissionStatus(),
     networkMode: 'always',
   });
-  const registration = useMutation({
+  const mutation = useMutation({
     mutationFn: () => pushService.register(),
     onSuccess: (status) => queryClient.setQueryData(QUERY_KEY, status),
     onError: showErrorToast,
   });
-  return { status: query.data, requestPermission: registration.mutate };
+  return { status: query.data, requestPermission: mutation.mutate };
 }

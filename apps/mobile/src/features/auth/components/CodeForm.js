@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -8,7 +9,7 @@ import { TextField, useZodForm } from '../../../components/form';
 import { Button, Card, ErrorNotice, Footer, ScrollBody } from '../../../components/ui';
 import { extractDigits } from '../../../lib/numbers';
 import { useCurrentTime } from '../../../lib/useCurrentTime';
-import { showErrorToast } from '../../../state/toast';
+import { showErrorToast, showToast } from '../../../state/toast';
 import { startSession } from '../session';
 import { FormIntro } from './FormIntro';
 
@@ -21,19 +22,20 @@ function ResendButton({ email }) {
   const now = useCurrentTime(1000);
   const [sentAt, setSentAt] = useState(now);
   const mutation = useSendEmailCodeMutation();
-  const remainingSeconds = RESEND_INTERVAL_SECONDS - Math.floor((now - sentAt) / 1000);
+  const remainingSeconds = RESEND_INTERVAL_SECONDS - differenceInSeconds(now, sentAt);
+
+  function handleSent() {
+    setSentAt(Date.now());
+    showToast('ส่งรหัสใหม่แล้ว');
+  }
+
   return (
     <Button
       variant="outline"
       label={remainingSeconds > 0 ? `ขอรหัสใหม่ได้ใน ${remainingSeconds} วินาที` : 'ขอรหัสใหม่'}
       disabled={remainingSeconds > 0}
       isLoading={mutation.isPending}
-      onPress={() =>
-        mutation.mutate(
-          { email },
-          { onSuccess: () => setSentAt(Date.now()), onError: showErrorToast },
-        )
-      }
+      onPress={() => mutation.mutate({ email }, { onSuccess: handleSent, onError: showErrorToast })}
     />
   );
 }

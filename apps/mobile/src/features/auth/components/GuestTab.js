@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState, Screen, ScrollBody, TabHeader } from '../../../components/ui';
 
-/** What a tab shows before sign-in. `children` go under the invitation. */
+/** What a tab shows before sign-in. `children` go under the sign-in prompt. */
 export function GuestTab({ title, icon, message, children }) {
   const navigation = useNavigation();
   return (

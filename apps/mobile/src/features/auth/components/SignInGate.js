@@ -8,7 +8,7 @@ import { ProfileForm } from './ProfileForm';
 import { SignInOptions } from './SignInOptions';
 
 function ProfileSetup({ user }) {
-  const signOut = useSignOutMutation();
+  const signOutMutation = useSignOutMutation();
   const intro = (
     <FormIntro
       icon="account-heart-outline"
@@ -22,8 +22,8 @@ function ProfileSetup({ user }) {
         <Button
           variant="text"
           label="ใช้บัญชีอื่น"
-          isLoading={signOut.isPending}
-          onPress={signOut.mutate}
+          isLoading={signOutMutation.isPending}
+          onPress={signOutMutation.mutate}
         />
       </ProfileForm>
     </Screen>

@@ -55,7 +55,7 @@ export function SignInOptions() {
   const navigation = useNavigation();
   const adapters = useAdapters();
   const insets = useSafeAreaInsets();
-  const lineSignIn = useMutation({ mutationFn: () => signInWithLine(adapters) });
+  const signInMutation = useMutation({ mutationFn: () => signInWithLine(adapters) });
 
   function handleSkipPress() {
     skipSignIn();
@@ -78,8 +78,8 @@ export function SignInOptions() {
         <Text role="heading" variant="title">
           เข้าสู่ระบบ
         </Text>
-        <ErrorNotice error={lineSignIn.error} />
-        <LineButton isLoading={lineSignIn.isPending} onPress={lineSignIn.mutate} />
+        <ErrorNotice error={signInMutation.error} />
+        <LineButton isLoading={signInMutation.isPending} onPress={signInMutation.mutate} />
         <Button
           variant="outline"
           icon="email-outline"

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { StoreAvatar } from '../../../components/StoreCover';
-import { Card, Divider, Row, Stack, SummaryRow, Text } from '../../../components/ui';
+import { StoreHeading } from './StoreHeading';
+import { Card, Divider, SummaryRow } from '../../../components/ui';
 import { CATEGORIES } from '../../../lib/categories';
 import { formatFullDate, formatTimeRange } from '../../../lib/dates';
 import { ANY_STAFF_LABEL } from '../shopSelection';
@@ -9,13 +9,7 @@ import { ANY_STAFF_LABEL } from '../shopSelection';
 export function AppointmentCard({ selection: { shop, branch, service, staff }, start }) {
   return (
     <Card>
-      <Row gap="md">
-        <StoreAvatar store={shop.store} />
-        <Stack grow>
-          <Text variant="strong">{shop.store.name}</Text>
-          <Text variant="caption">{branch.name}</Text>
-        </Stack>
-      </Row>
+      <StoreHeading store={shop.store} title={shop.store.name} subtitle={branch.name} />
       <Divider />
       <SummaryRow label="บริการ" value={service.name} />
       <SummaryRow

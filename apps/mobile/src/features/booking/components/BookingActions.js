@@ -30,7 +30,7 @@ export function BookingActions({ booking }) {
     closeDialog();
   }
 
-  function bookAgain() {
+  function handleBookAgainPress() {
     const staffParams = booking.isAnyStaff ? {} : { staffId: booking.staffId };
     navigation.navigate('BookTime', { storeId: store.id, branchId, serviceId, ...staffParams });
   }
@@ -55,7 +55,7 @@ export function BookingActions({ booking }) {
           needsNetwork
           variant={actions.includes('review') ? 'primary' : 'main'}
           label="จองอีกครั้ง"
-          onPress={bookAgain}
+          onPress={handleBookAgainPress}
         />
       )}
       <Row wrap align="stretch">

@@ -10,21 +10,32 @@ import {
 } from '../../../components/ui';
 import { resolveSelection } from '../shopSelection';
 
-const STEP_COUNT = 4;
+const STEP_ROUTE_NAMES = ['BookService', 'BookStaff', 'BookTime', 'BookSummary'];
 
 /** The frame of the four steps. `children` is a function of `resolveSelection`'s result. */
-export function BookingStep({ step, title, children }) {
+export function BookingStep({ title, children }) {
   const navigation = useNavigation();
-  const { params } = useRoute();
+  const { name, params } = useRoute();
   const query = useShopQuery(params.storeId);
-  const returnToShop = () =>
-    navigation.popTo('Shop', { storeId: params.storeId, branchId: params.branchId });
+
+  function closeSteps() {
+    const { routes, index } = navigation.getState();
+    navigation.pop(index - routes.findLastIndex((route) => !STEP_ROUTE_NAMES.includes(route.name)));
+  }
+
+  function openShop() {
+    closeSteps();
+    navigation.navigate('Shop', { storeId: params.storeId, branchId: params.branchId });
+  }
 
   function renderContent(shop) {
     const selection = resolveSelection(shop, params);
     return selection ? (
       <>
-        <StepProgress step={step} stepCount={STEP_COUNT} />
+        <StepProgress
+          step={STEP_ROUTE_NAMES.indexOf(name) + 1}
+          stepCount={STEP_ROUTE_NAMES.length}
+        />
         {children(selection)}
       </>
     ) : (
@@ -33,7 +44,7 @@ export function BookingStep({ step, title, children }) {
           icon="calendar-remove-outline"
           title="รายการที่เลือกปิดรับจองแล้ว"
           message="ร้านอาจเปลี่ยนสาขา บริการ หรือผู้ให้บริการ"
-          action={{ label: 'ดูบริการของร้าน', onPress: returnToShop }}
+          action={{ label: 'ดูบริการของร้าน', onPress: openShop }}
         />
       </ScrollBody>
     );
@@ -43,7 +54,7 @@ export function BookingStep({ step, title, children }) {
     <QueryScreen
       query={query}
       title={title}
-      actions={<IconButton icon="close" label="ออกจากการจอง" onPress={returnToShop} />}
+      actions={<IconButton icon="close" label="ออกจากการจอง" onPress={closeSteps} />}
     >
       {renderContent}
     </QueryScreen>

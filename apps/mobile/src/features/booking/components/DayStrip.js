@@ -64,7 +64,6 @@ export function DayStrip({ days, value, onChange }) {
             key={day.date}
             day={day}
             isSelected={day.date === value}
-
             onPress={() => onChange(day.date)}
           />
         ))}

@@ -9,6 +9,7 @@ const STEPS = [
   { status: 'confirmed', label: 'จองแล้ว', icon: 'calendar-check' },
   { status: 'waiting', label: 'รอคิว', icon: 'timer-sand' },
   { status: 'called', label: 'รับบริการ', icon: 'bullhorn-outline' },
+  { status: 'completed', label: 'เสร็จสิ้น', icon: 'flag-checkered' },
 ];
 
 function Step({ step, isPassed, isCurrent, hasConnector }) {
@@ -28,12 +29,10 @@ function Step({ step, isPassed, isCurrent, hasConnector }) {
   );
 }
 
-const FINAL_STEP = { label: 'เสร็จสิ้น', icon: 'flag-checkered' };
-
-/** Repeats the ticket's status as a diagram, while the booking is under way. */
+/** Repeats the ticket's status as a diagram, while the booking is in progress. */
 export function QueueProgress({ status }) {
   const currentIndex = STEPS.findIndex((step) => step.status === status);
-  if (currentIndex === -1) {
+  if (currentIndex === -1 || status === 'completed') {
     return null;
   }
   return (
@@ -42,13 +41,12 @@ export function QueueProgress({ status }) {
         {STEPS.map((step, index) => (
           <Step
             key={step.status}
-            hasConnector
+            hasConnector={index < STEPS.length - 1}
             step={step}
             isPassed={index < currentIndex}
             isCurrent={index === currentIndex}
           />
         ))}
-        <Step step={FINAL_STEP} />
       </Row>
     </Card>
   );

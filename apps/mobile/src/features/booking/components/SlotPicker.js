@@ -64,8 +64,8 @@ export function SlotPicker({
   const chosenStart = choice.staffId === source.staffId ? choice.start : null;
   // Someone else can take the chosen time while the grid is open.
   const start = slotsQuery.data?.starts.includes(chosenStart) ? chosenStart : null;
-  const lostSlotError = chosenStart && !start ? { code: 'slot_taken' } : null;
-  const isErrorOutdated = start !== null && isSlotError(error);
+  const slotTakenError = chosenStart && !start ? { code: 'slot_taken' } : null;
+  const isErrorStale = start !== null && isSlotError(error);
 
   function renderSlots({ starts }) {
     if (starts.length > 0) {
@@ -105,7 +105,7 @@ export function SlotPicker({
         {day && <QuerySection query={slotsQuery}>{renderSlots}</QuerySection>}
       </ScrollBody>
       <Footer>
-        {!isErrorOutdated && !isSubmitting && <SlotErrorNotice error={error ?? lostSlotError} />}
+        {!isErrorStale && !isSubmitting && <SlotErrorNotice error={error ?? slotTakenError} />}
         <Row wrap justify="space-between">
           <Stack>
             <Text variant="section">{footerTitle}</Text>

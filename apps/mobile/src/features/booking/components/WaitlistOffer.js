@@ -16,32 +16,32 @@ function matchesChoice(entry, { branchId, serviceId, staffId = null, date }) {
 
 export function WaitlistOffer({ choice }) {
   const { data: entries } = useWaitlistQuery();
-  const joining = useJoinWaitlistMutation();
-  const leaving = useLeaveWaitlistMutation();
+  const joinMutation = useJoinWaitlistMutation();
+  const leaveMutation = useLeaveWaitlistMutation();
   const entry = entries?.find((candidate) => matchesChoice(candidate, choice));
 
   return entry ? (
     <>
       <Notice tone="success">เราจะแจ้งในแอปเมื่อมีเวลาว่าง ใครจองก่อนได้ก่อน</Notice>
-      <ErrorNotice error={leaving.error} />
+      <ErrorNotice error={leaveMutation.error} />
       <Button
         needsNetwork
         variant="text"
         label="ไม่ต้องแจ้งแล้ว"
-        isLoading={leaving.isPending}
-        onPress={() => leaving.mutate(entry.id)}
+        isLoading={leaveMutation.isPending}
+        onPress={() => leaveMutation.mutate(entry.id)}
       />
     </>
   ) : (
     <>
-      <ErrorNotice error={joining.error} />
+      <ErrorNotice error={joinMutation.error} />
       <Button
         needsNetwork
         variant="primary"
         icon="bell-outline"
         label="แจ้งเมื่อมีเวลาว่าง"
-        isLoading={joining.isPending}
-        onPress={() => joining.mutate(choice)}
+        isLoading={joinMutation.isPending}
+        onPress={() => joinMutation.mutate(choice)}
       />
     </>
   );

@@ -7,7 +7,7 @@ import { showErrorToast } from '../../../state/toast';
 
 export function WaitlistSection() {
   const { data: entries, refetch } = useWaitlistQuery();
-  const leaving = useLeaveWaitlistMutation();
+  const leaveMutation = useLeaveWaitlistMutation();
   useSocketEvent('notification:new', ({ kind }) => kind === 'waitlist' && refetch());
   if (!entries?.length) {
     return null;
@@ -23,7 +23,7 @@ export function WaitlistSection() {
           trailing={
             <TextLink
               label="เลิกรอ"
-              onPress={() => leaving.mutate(entry.id, { onError: showErrorToast })}
+              onPress={() => leaveMutation.mutate(entry.id, { onError: showErrorToast })}
             />
           }
         />

@@ -5,7 +5,7 @@ import { describeService, listBranchServices } from '../shopSelection';
 
 export function BookServiceScreen({ navigation, route }) {
   return (
-    <BookingStep step={1} title="เลือกบริการ">
+    <BookingStep title="เลือกบริการ">
       {({ shop, branch }) => (
         <ScrollBody>
           <Text variant="caption">{joinParts(shop.store.name, branch.name)}</Text>

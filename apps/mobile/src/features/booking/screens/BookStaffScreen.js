@@ -15,7 +15,7 @@ export function BookStaffScreen({ navigation, route }) {
   const selectStaff = (staffParams) =>
     navigation.navigate('BookTime', { ...route.params, ...staffParams });
   return (
-    <BookingStep step={2} title="เลือกผู้ให้บริการ">
+    <BookingStep title="เลือกผู้ให้บริการ">
       {({ shop, service }) => (
         <ScrollBody>
           <Text variant="caption">{joinParts(service.name, describeService(service))}</Text>

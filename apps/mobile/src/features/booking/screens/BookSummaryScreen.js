@@ -96,7 +96,7 @@ function Summary({ selection, params }) {
 
 export function BookSummaryScreen({ route }) {
   return (
-    <BookingStep step={4} title="ตรวจสอบการจอง">
+    <BookingStep title="ตรวจสอบการจอง">
       {(selection) => <Summary selection={selection} params={route.params} />}
     </BookingStep>
   );

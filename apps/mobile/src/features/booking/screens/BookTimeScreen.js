@@ -16,7 +16,7 @@ export function BookTimeScreen({ navigation, route }) {
   }
 
   return (
-    <BookingStep step={3} title="เลือกวันและเวลา">
+    <BookingStep title="เลือกวันและเวลา">
       {({ service, staff }) => (
         <SlotPicker
           source={source}

@@ -3,7 +3,7 @@ import { useOpenFileMutation } from '../../../components/media/useOpenFileMutati
 import { IconButton, QueryBody, QueryScreen } from '../../../components/ui';
 import { ReminderPrompt } from '../../notifications/components/ReminderPrompt';
 import { BookingActions } from '../components/BookingActions';
-import { BookingFacts } from '../components/BookingFacts';
+import { BookingDetailsCard } from '../components/BookingDetailsCard';
 import { BookingTicket } from '../components/BookingTicket';
 import { HoldPayment } from '../components/HoldPayment';
 import { OutcomeNotice } from '../components/OutcomeNotice';
@@ -14,14 +14,14 @@ import { RefundNotice } from '../components/RefundNotice';
 export function BookingDetailScreen({ route }) {
   const { bookingId } = route.params;
   const query = useBookingQuery(bookingId);
-  const calendarExport = useOpenFileMutation(() => createCalendarFile(bookingId));
+  const calendarMutation = useOpenFileMutation(() => createCalendarFile(bookingId));
   const isConfirmed = query.data?.status === 'confirmed';
   const calendarButton = (
     <IconButton
       icon="calendar-plus"
       label="เพิ่มลงปฏิทิน"
-      disabled={calendarExport.isPending}
-      onPress={calendarExport.mutate}
+      disabled={calendarMutation.isPending}
+      onPress={calendarMutation.mutate}
     />
   );
 
@@ -33,8 +33,8 @@ export function BookingDetailScreen({ route }) {
           <QueueProgress status={booking.status} />
           <OutcomeNotice booking={booking} />
           {booking.status === 'pending_deposit' && <HoldPayment booking={booking} />}
-          {isConfirmed && <ReminderPrompt onAddToCalendar={calendarExport.mutate} />}
-          <BookingFacts booking={booking} />
+          {isConfirmed && <ReminderPrompt onAddToCalendar={calendarMutation.mutate} />}
+          <BookingDetailsCard booking={booking} />
           {booking.receipt && <ReceiptCard receipt={booking.receipt} />}
           {isConfirmed && booking.refundDeadline && (
             <RefundNotice deadline={booking.refundDeadline} />

@@ -11,7 +11,7 @@ const SENT_STATUS = { icon: 'check', label: 'ส่งแล้ว' };
 const READ_STATUS = { icon: 'check-all', label: 'อ่านแล้ว', color: 'primary' };
 
 function Attachment({ message: { file, sentAt }, isOutgoing }) {
-  const opening = useOpenFileMutation(() => file);
+  const openFileMutation = useOpenFileMutation(() => file);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   if (file.thumbnailUrl === null) {
     return (
@@ -19,9 +19,9 @@ function Attachment({ message: { file, sentAt }, isOutgoing }) {
         fileName={file.fileName}
         sizeBytes={file.sizeBytes}
         isOutgoing={isOutgoing}
-        isBusy={opening.isPending}
-        disabled={opening.isPending}
-        onPress={opening.mutate}
+        isBusy={openFileMutation.isPending}
+        disabled={openFileMutation.isPending}
+        onPress={openFileMutation.mutate}
       />
     );
   }
@@ -42,8 +42,8 @@ function Attachment({ message: { file, sentAt }, isOutgoing }) {
               icon="share-variant-outline"
               label="แชร์หรือบันทึกรูป"
               tone="surface"
-              disabled={opening.isPending}
-              onPress={opening.mutate}
+              disabled={openFileMutation.isPending}
+              onPress={openFileMutation.mutate}
             />
           }
           onClose={() => setIsViewerOpen(false)}

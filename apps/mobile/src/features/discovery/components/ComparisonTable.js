@@ -87,7 +87,7 @@ const ROWS = [
   { Cell: ServicesCell, label: 'บริการและราคา' },
 ];
 
-/** Laid out row by row, so that the same fact lines up across the shops' columns. */
+/** Laid out row by row, so that each attribute is aligned across the shops' columns. */
 export function ComparisonTable({ branches }) {
   const { width: screenWidth, fontScale } = useWindowDimensions();
   const fittedWidth = (screenWidth - 2 * spacing.lg + spacing.sm) / branches.length - spacing.sm;

@@ -29,8 +29,8 @@ const PREFERENCE_ROWS = [
 export function NotificationSettingsScreen() {
   const isOnline = useIsOnline();
   const query = useNotificationPreferencesQuery();
-  const saving = useSaveNotificationPreferencesMutation();
-  const preferences = saving.isPending ? saving.variables : query.data;
+  const mutation = useSaveNotificationPreferencesMutation();
+  const preferences = mutation.isPending ? mutation.variables : query.data;
   return (
     <QueryScreen query={query} title="ตั้งค่าการแจ้งเตือน">
       {() => (
@@ -44,7 +44,7 @@ export function NotificationSettingsScreen() {
               </Notice>
             }
           />
-          <ErrorNotice error={saving.error} />
+          <ErrorNotice error={mutation.error} />
           <ListCard>
             {PREFERENCE_ROWS.map(({ name, icon, title, subtitle }) => (
               <SwitchRow
@@ -54,7 +54,7 @@ export function NotificationSettingsScreen() {
                 leading={<Avatar icon={icon} />}
                 value={preferences[name]}
                 disabled={!isOnline}
-                onChange={(isEnabled) => saving.mutate({ ...preferences, [name]: isEnabled })}
+                onChange={(isEnabled) => mutation.mutate({ ...preferences, [name]: isEnabled })}
               />
             ))}
           </ListCard>

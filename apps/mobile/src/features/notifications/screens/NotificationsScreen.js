@@ -9,8 +9,8 @@ import { NotificationRow } from '../components/NotificationRow';
 import { useOpenSubject } from '../useOpenSubject';
 
 function UnreadHeader({ unreadCount }) {
-  const readMarking = useMarkNotificationsReadMutation();
-  const markAllRead = () => readMarking.mutate({}, { onError: showErrorToast });
+  const mutation = useMarkNotificationsReadMutation();
+  const markAllRead = () => mutation.mutate({}, { onError: showErrorToast });
   return (
     <SectionHeader
       title={`ยังไม่อ่าน ${unreadCount} รายการ`}

@@ -21,38 +21,38 @@ const BLOCKER_KINDS = {
   balance: {
     icon: 'wallet-outline',
     formatTitle: ({ amountSatang }) => `มีเงินเหลือ ${formatSatang(amountSatang)}`,
-    advice: 'แชทขอให้ร้านคืนเงิน หรือใช้ให้หมดก่อน',
-    openSolution: openChat,
+    hint: 'แชทขอให้ร้านคืนเงิน หรือใช้ให้หมดก่อน',
+    openResolution: openChat,
   },
   pending_topup: {
     icon: 'receipt-text-clock-outline',
     formatTitle: ({ count }) => `มีสลิปรอตรวจ ${count} รายการ`,
-    advice: 'แชทขอให้ร้านตรวจสลิป',
-    openSolution: openChat,
+    hint: 'แชทขอให้ร้านตรวจสลิป',
+    openResolution: openChat,
   },
   active_booking: {
     icon: 'calendar-clock-outline',
     formatTitle: ({ count }) => `มีนัดค้างอยู่ ${count} รายการ`,
-    advice: 'ยกเลิก หรือใช้บริการให้เสร็จก่อน',
-    openSolution: openBookings,
+    hint: 'ยกเลิก หรือใช้บริการให้เสร็จก่อน',
+    openResolution: openBookings,
   },
   open_store: {
     icon: 'storefront-outline',
     formatTitle: () => 'ร้านของคุณยังเปิดอยู่',
-    advice: 'ปิดร้านถาวรก่อน',
-    openSolution: openStoreClosure,
+    hint: 'ปิดร้านถาวรก่อน',
+    openResolution: openStoreClosure,
   },
 };
 
 export function BlockerRow({ blocker }) {
   const navigation = useNavigation();
-  const { icon, formatTitle, advice, openSolution } = BLOCKER_KINDS[blocker.kind];
+  const { icon, formatTitle, hint, openResolution } = BLOCKER_KINDS[blocker.kind];
   return (
     <ListRow
       title={formatTitle(blocker)}
-      subtitle={`${blocker.storeName}\n${advice}`}
+      subtitle={`${blocker.storeName}\n${hint}`}
       leading={<Avatar icon={icon} tone="warning" />}
-      onPress={() => openSolution(navigation, blocker.storeId)}
+      onPress={() => openResolution(navigation, blocker.storeId)}
     />
   );
 }

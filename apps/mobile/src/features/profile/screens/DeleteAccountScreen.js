@@ -54,7 +54,7 @@ export function DeleteAccountScreen() {
   const query = useDeletionBlockersQuery();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  // The user settles each blocker on another screen.
+  // The user resolves each blocker on another screen.
   const { refetch } = query;
   useFocusEffect(
     useCallback(() => {

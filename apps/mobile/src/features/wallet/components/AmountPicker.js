@@ -8,7 +8,7 @@ import { MAX_TOPUP_BAHT, MIN_TOPUP_BAHT, topupAmountSchema } from '../topupRules
 const CHIP_WIDTH_PER_CHARACTER = 12;
 
 function CustomAmountField({ amountText, onChange }) {
-  // "1" and "15" are on the way to "1500", so text this short is not yet an error.
+  // "1" and "15" are prefixes of "1500", so text this short is not yet an error.
   const isIncomplete = amountText.length < `${MIN_TOPUP_BAHT}`.length;
   const [isTouched, setIsTouched] = useState(false);
   const error =

@@ -11,7 +11,7 @@ const QR_CODE_SIZE = 148;
 const MIN_CAPTION_WIDTH = 150;
 
 export function PromptPayQr({ promptpayId, amountBaht }) {
-  const [svgRef, saving] = useQrCodeSaving(`promptpay-${amountBaht}.png`);
+  const [svgRef, saveMutation] = useQrCodeSaving(`promptpay-${amountBaht}.png`);
   const title = `พร้อมเพย์ ${formatBaht(amountBaht)}`;
   return (
     <Stack gap="sm" style={styles.section}>
@@ -36,12 +36,12 @@ export function PromptPayQr({ promptpayId, amountBaht }) {
             variant="outline"
             icon="download"
             label="บันทึกรูป QR"
-            isLoading={saving.isPending}
-            onPress={saving.mutate}
+            isLoading={saveMutation.isPending}
+            onPress={saveMutation.mutate}
           />
         </Stack>
       </Row>
-      <PermissionErrorNotice error={saving.error} />
+      <PermissionErrorNotice error={saveMutation.error} />
     </Stack>
   );
 }

@@ -1,37 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { BookingAmountRows } from './AmountRows';
-import { StoreAvatar } from '../../../components/StoreCover';
-import {
-  Card,
-  Divider,
-  Icon,
-  Row,
-  Stack,
-  SummaryRow,
-  Text,
-  TextLink,
-  Touchable,
-} from '../../../components/ui';
+import { BookingHeading } from './StoreHeading';
+import { Card, Divider, Row, SummaryRow, Text, TextLink, Touchable } from '../../../components/ui';
 import { CATEGORIES } from '../../../lib/categories';
 import { formatRelativeDate, formatTimeRange } from '../../../lib/dates';
 import { openInMapsApp } from '../../../lib/externalLinks';
-import { joinParts } from '../../../lib/text';
 
-export function BookingFacts({ booking }) {
+export function BookingDetailsCard({ booking }) {
   const navigation = useNavigation();
   const { store, branch, branchId } = booking;
   return (
     <Card>
       <Touchable onPress={() => navigation.navigate('Shop', { storeId: store.id, branchId })}>
-        <Row gap="md">
-          <StoreAvatar store={store} />
-          <Stack grow>
-            <Text variant="section">{booking.serviceName}</Text>
-            <Text variant="caption">{joinParts(store.name, branch.name)}</Text>
-          </Stack>
-          <Icon name="chevron-right" color="secondaryText" />
-        </Row>
+        <BookingHeading booking={booking} />
       </Touchable>
       <Divider />
       <SummaryRow
