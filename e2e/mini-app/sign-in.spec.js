@@ -90,7 +90,7 @@ test.describe('outside LINE', () => {
   test('a new LINE user enters a profile and reaches Home', async ({ page, openApp }) => {
     await openApp('/');
 
-    await signInWithLine(page, 'ผู้ใช้ใหม่');
+    await signInWithLine(page, 'New user');
     await completeProfile(page, 'น้ำผึ้ง');
 
     await expect(getGreeting(page)).toHaveText('สวัสดี คุณน้ำผึ้ง');
@@ -99,7 +99,7 @@ test.describe('outside LINE', () => {
   test('a cancelled LINE login returns to Sign-in', async ({ page, openApp }) => {
     await openApp('/');
 
-    await signInWithLine(page, 'ยกเลิก');
+    await signInWithLine(page, 'Cancel');
 
     await expect(getButton(page, LINE_BUTTON)).toBeEnabled();
   });

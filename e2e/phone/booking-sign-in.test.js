@@ -28,7 +28,7 @@ async function completeProfile(phone = '0812345678') {
 }
 
 async function signInAsNewLineUser() {
-  answerLinePage('ผู้ใช้ใหม่');
+  answerLinePage('New user');
   await pressButton('ล็อกอินด้วย LINE');
 }
 

@@ -14,17 +14,18 @@ from tamnat.errors import ErrorCode, InvalidInputError
 EXPIRED_ID_TOKEN = "expired"
 
 PAGE_TEMPLATE = """<!doctype html>
-<html lang="th">
+<html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>LINE จำลอง</title>
+<link rel="icon" href="data:,">
+<title>LINE stand-in</title>
 <style>
   body {{ font: 18px/1.7 sans-serif; max-width: 24rem; margin: 3rem auto; padding: 0 1rem }}
   a {{ display: block; margin: .75rem 0; padding: .75rem; border: 1px solid #116b3b;
       border-radius: 2rem; color: #116b3b; text-align: center; text-decoration: none }}
 </style>
-<h1>LINE จำลอง</h1>
-<p>เลือกบัญชีสำหรับทดสอบ</p>
+<h1>LINE stand-in</h1>
+<p>Choose a test login.</p>
 {links}
 </html>"""
 
@@ -66,9 +67,9 @@ def build_identity(login_id: str) -> LineIdentity:
 @router.get("/dev/line/authorize")
 async def render_login_page(redirect_uri: str, state: str = "") -> HTMLResponse:
     results_by_label = {
-        **{f"{login.name} ({login.description})": {"code": key} for key, login in LOGINS.items()},
-        "ผู้ใช้ใหม่": {"code": f"new-{secrets.token_hex(8)}"},
-        "ยกเลิก": {"error": "ACCESS_DENIED"},
+        **{f"{key.title()} ({login.name})": {"code": key} for key, login in LOGINS.items()},
+        "New user": {"code": f"new-{secrets.token_hex(8)}"},
+        "Cancel": {"error": "ACCESS_DENIED"},
     }
     links = []
     for label, result in results_by_label.items():

@@ -7,13 +7,12 @@ from typing import NamedTuple
 class Login(NamedTuple):
     name: str
     phone: str
-    description: str
 
 
 LOGINS = {
-    "customer": Login("มะลิ", "0812345678", "ลูกค้า"),
-    "staff": Login("ฝน", "0823456789", "พนักงานร้าน"),
-    "owner": Login("ใบเตย", "0834567890", "เจ้าของร้าน"),
+    "customer": Login("มะลิ", "0812345678"),
+    "staff": Login("ฝน", "0823456789"),
+    "owner": Login("ใบเตย", "0834567890"),
 }
 
 

@@ -8,12 +8,10 @@ export const test = baseTest.extend({
   /** A pattern for the console errors that a test provokes. Any other fails the test. */
   expectedConsoleError: [null, { option: true }],
 
-  async page({ page, server, expectedConsoleError }, provide) {
+  async page({ page, expectedConsoleError }, provide) {
     const errors = [];
-    // The stand-in LINE page, which is not part of the app, has no icon.
-    const standInIconUrl = `${server.url}/favicon.ico`;
     page.on('console', (message) => {
-      if (message.type() === 'error' && message.location().url !== standInIconUrl) {
+      if (message.type() === 'error') {
         errors.push(message.text());
       }
     });

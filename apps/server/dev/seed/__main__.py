@@ -20,9 +20,7 @@ async def run_seed(database_url: str) -> None:
         await seed_database(context)
     await context.engine.dispose()
 
-    print("Sign in with LINE and choose a test login:")
-    for login_id, login in LOGINS.items():
-        print(f"  {login_id:<10}{login.name} ({login.description})")
+    print(f"Sign in with LINE and choose a test login: {', '.join(LOGINS)}.")
 
 
 if __name__ == "__main__":
