@@ -7,6 +7,8 @@ import { Text } from './Text';
 import { sizes, spacing } from '../../theme';
 
 const MAX_TITLE_SCALE = 1.4;
+// A longer title, such as a store's name, uses a smaller size so that it fits in two lines.
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 export function BackButton(props) {
   const navigation = useNavigation();
@@ -41,8 +43,8 @@ export function TabHeader({ title, actions, children }) {
       <Stack grow>
         <Text
           role="heading"
-          variant="title"
-          numberOfLines={1}
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_TITLE_SCALE}
         >
           {title}
