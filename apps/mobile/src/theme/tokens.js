@@ -48,6 +48,7 @@ export const tones = {
 
 export const gradients = {
   brand: ['#2453D4', '#0F2766'],
+  success: ['#157A45', '#0A4526'],
   inactive: ['#55607A', '#2B3450'],
   silver: ['#F3F5FA', '#BCC5D8'],
   gold: ['#FFE89E', '#F6B81E'],

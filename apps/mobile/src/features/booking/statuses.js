@@ -1,3 +1,5 @@
+import { gradients } from '../../theme';
+
 export const STATUS_PILLS = {
   pending_deposit: { label: 'รอมัดจำ', tone: 'warning' },
   confirmed: { label: 'ยืนยันแล้ว', tone: 'primary' },
@@ -7,6 +9,14 @@ export const STATUS_PILLS = {
   cancelled: { label: 'ยกเลิกแล้ว', tone: 'neutral' },
   no_show: { label: 'ไม่มาตามนัด', tone: 'error' },
 };
+
+const GRADIENTS_BY_STATUS = {
+  called: gradients.success,
+  cancelled: gradients.inactive,
+  no_show: gradients.inactive,
+};
+
+export const getStatusGradient = (status) => GRADIENTS_BY_STATUS[status] ?? gradients.brand;
 
 export const isBookingActive = ({ status }) =>
   !['completed', 'cancelled', 'no_show'].includes(status);

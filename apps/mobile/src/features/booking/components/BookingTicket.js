@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { GradientCard, Pill, Row, Stack, Text } from '../../../components/ui';
 import { formatFullDate, formatMinutes, formatTime } from '../../../lib/dates';
 import { useCountdown } from '../../../lib/useCountdown';
-import { colors, gradients, spacing } from '../../../theme';
-import { STATUS_PILLS } from '../statuses';
+import { colors, spacing } from '../../../theme';
+import { STATUS_PILLS, getStatusGradient } from '../statuses';
 
 function Figure({ caption, value, variant = 'display' }) {
   return (
@@ -77,9 +77,8 @@ const FIGURES_BY_STATUS = {
 
 export function BookingTicket({ booking }) {
   const Figures = FIGURES_BY_STATUS[booking.status] ?? StartTime;
-  const isVoid = ['cancelled', 'no_show'].includes(booking.status);
   return (
-    <GradientCard colors={isVoid ? gradients.inactive : gradients.brand}>
+    <GradientCard colors={getStatusGradient(booking.status)}>
       <Stack gap="md">
         <Row role="status" accessible aria-live="polite" justify="center">
           <Pill {...STATUS_PILLS[booking.status]} />

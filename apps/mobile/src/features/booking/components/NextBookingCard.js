@@ -5,7 +5,7 @@ import { useOwnBookingsQuery } from '../../../api/bookings';
 import { Gradient, Icon, Row, Stack, Text, Touchable } from '../../../components/ui';
 import { formatRelativeDate, formatTime } from '../../../lib/dates';
 import { colors, radii, spacing } from '../../../theme';
-import { STATUS_PILLS } from '../statuses';
+import { STATUS_PILLS, getStatusGradient } from '../statuses';
 
 /** `storeId` limits it to one store's bookings. */
 export function NextBookingCard({ storeId }) {
@@ -22,7 +22,7 @@ export function NextBookingCard({ storeId }) {
       style={styles.card}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     >
-      <Gradient>
+      <Gradient colors={getStatusGradient(booking.status)}>
         <Row gap="md" padding="md">
           <Stack align="center" style={styles.time}>
             <Text variant="caption" color="heading">
