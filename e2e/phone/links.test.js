@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createBooking, createShop, createUser } from '../support/factories';
-import { pressButton, pressTab } from './support/actions';
+import { pressButton, signOut } from './support/actions';
 import { launchApp, server } from './support/app';
 
 const createLineSignIn = ({ login }) => ({
@@ -47,10 +47,7 @@ test('a link to a booking survives a revoked session', async () => {
 test('signing out discards the link that launched the app', async () => {
   launchApp(await createBookingLink());
   await pressButton('ย้อนกลับ');
-  await pressTab('บัญชี');
-  await pressButton('ออกจากระบบ');
-  await screen.findByText('ออกจากระบบ?');
-  await pressButton('ออกจากระบบ');
+  await signOut();
 
   await pressButton('ล็อกอินด้วย LINE');
 

@@ -9,7 +9,7 @@ import {
   savePaymentSettings,
 } from '../support/factories';
 import { parseTime } from '../support/server';
-import { pressButton, pressTab } from './support/actions';
+import { pressTab, signOut } from './support/actions';
 import { launchApp, quitApp, server, setTime } from './support/app';
 import { setOnline } from './support/device';
 import { networkLink } from './support/networkLink';
@@ -93,10 +93,7 @@ test('an unreachable server shows a retry and keeps the data', async () => {
 test("signing out leaves nothing of the user in the phone's storage", async () => {
   await launchAndStoreCopies();
 
-  await pressTab('บัญชี');
-  await pressButton('ออกจากระบบ');
-  await screen.findByText('ออกจากระบบ?');
-  await pressButton('ออกจากระบบ');
+  await signOut();
 
   await screen.findByText('ดูร้านก่อน');
   expect(await readStorage()).not.toMatch(new RegExp(`มะลิ|${shop.store.id}|${customer.user.id}`));

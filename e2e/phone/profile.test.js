@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBooking, createShop, createUser } from '../support/factories';
-import { fillField, pressButton } from './support/actions';
+import { fillField, pressButton, signOut } from './support/actions';
 import { launchApp, server } from './support/app';
 
 test('an edited name and phone show on the account', async () => {
@@ -17,11 +17,9 @@ test('an edited name and phone show on the account', async () => {
 
 test('signing out revokes the token', async () => {
   const customer = await createUser(server);
-  launchApp({ user: customer, path: '/account' });
+  launchApp({ user: customer });
 
-  await pressButton('ออกจากระบบ');
-  await screen.findByText('ออกจากระบบ?');
-  await pressButton('ออกจากระบบ');
+  await signOut();
 
   await screen.findByText('ดูร้านก่อน');
   await expect(customer.get('/me')).rejects.toThrow('401');

@@ -12,3 +12,10 @@ export const pressRadio = (name) => pressButton(name, 'radio');
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function signOut() {
+  await pressTab('บัญชี');
+  await pressButton('ออกจากระบบ');
+  await screen.findByText('ออกจากระบบ?');
+  await pressButton('ออกจากระบบ');
+}
