@@ -37,8 +37,14 @@ export function RefetchErrorNotice({ query }) {
   return <ErrorNotice error={error} action={createRetryAction(query)} />;
 }
 
-/** A part of a screen that needs `query`. `children` is a function of its data. */
-export function QuerySection({ query, children }) {
+/**
+ * A part of a screen that needs `query`. `children` is a function of its data. `skeleton` replaces
+ * the default one.
+ */
+export function QuerySection({ query, skeleton, children }) {
+  if (skeleton && query.isLoading) {
+    return skeleton;
+  }
   if (query.data === undefined) {
     return <QueryPlaceholder query={query} skeletonCount={1} />;
   }
