@@ -27,7 +27,7 @@ export function SaveImageDialog() {
           {/* Only a visible <img> has the browser's long-press menu. */}
           <img src={url} alt="รูป QR" style={IMAGE_STYLE} />
           <Text color="secondaryText" align="center">
-            แตะรูปค้างไว้แล้วเลือกบันทึก หรือจับภาพหน้าจอนี้
+            {'แตะรูปค้างไว้แล้วเลือกบันทึก\nหรือจับภาพหน้าจอนี้'}
           </Text>
           <Button label="เสร็จแล้ว" onPress={closeDialog} />
         </Card>
