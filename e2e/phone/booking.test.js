@@ -86,6 +86,15 @@ test('the strip opens on the first free day', async () => {
   expect(screen.getByRole('radio', { name: 'ศุกร์ 15 ม.ค. 2570 เต็ม' })).not.toBeChecked();
 });
 
+test('after midnight the strip labels the business date in progress as tonight', async () => {
+  const shop = await createShop(server, { branch: { hours: buildHours('16:00', '02:00') } });
+  await setTime(parseTime('00:10', '2027-01-16'));
+
+  await openTimeGrid(shop);
+
+  expect(await screen.findByRole('radio', { name: /^ศุกร์ 15 ม.ค./ })).toHaveTextContent(/^คืนนี้/);
+});
+
 test('a phone in Los Angeles shows Bangkok date and time', async () => {
   await setTime(parseTime('05:00'));
   await openTimeGrid(await createShop(server, { branch: { hours: buildHours('06:00', '12:00') } }));

@@ -24,8 +24,8 @@ const openWallet = () => launchApp({ user: customer, path: `/wallets/${shop.stor
 
 const openTopup = () => launchApp({ user: customer, path: `/wallets/${shop.store.id}/topup` });
 
-async function openUnpaidHold() {
-  const booking = await createBooking(customer, shop);
+async function openUnpaidHold(bookingFields) {
+  const booking = await createBooking(customer, shop, bookingFields);
   launchApp({ user: customer, path: `/bookings/${booking.id}` });
 }
 
@@ -266,4 +266,13 @@ test('an expired hold shows the balance once its slip is approved', async () => 
   await approvePendingTopup();
 
   expect(await screen.findByText(/^คุณมี ฿150 ในกระเป๋าร้านนี้/)).toBeOnTheScreen();
+});
+
+test('booking an expired hold again opens its date', async () => {
+  await openUnpaidHold({ start: parseTime('14:00', '2027-01-20') });
+  await setTime(parseTime('09:15'));
+
+  await pressButton('จองอีกครั้ง');
+
+  expect(await screen.findByRole('radio', { name: /^พุธ 20 ม.ค./ })).toBeChecked();
 });

@@ -32,7 +32,15 @@ export function BookingActions({ booking }) {
 
   function handleBookAgainPress() {
     const staffParams = booking.isAnyStaff ? {} : { staffId: booking.staffId };
-    navigation.navigate('BookTime', { storeId: store.id, branchId, serviceId, ...staffParams });
+    const dateParams =
+      booking.cancellationCause === 'hold_expired' ? { date: booking.businessDate } : {};
+    navigation.navigate('BookTime', {
+      storeId: store.id,
+      branchId,
+      serviceId,
+      ...staffParams,
+      ...dateParams,
+    });
   }
 
   if (store.isClosed) {

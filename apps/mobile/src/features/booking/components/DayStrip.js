@@ -8,6 +8,15 @@ import { colors, radii, spacing } from '../../../theme';
 const DAY_WIDTH = 60;
 const STATUS_LABELS = { free: 'ว่าง', full: 'เต็ม', closed: 'ปิด' };
 
+/** A `date` before today is a business date that runs past midnight. */
+function formatDayName(date) {
+  const today = getToday();
+  if (date < today) {
+    return 'คืนนี้';
+  }
+  return date === today ? 'วันนี้' : formatPattern(date, 'EEEEEE');
+}
+
 function DayTile({ day: { date, status }, isSelected, onPress }) {
   const isFree = status === 'free';
 
@@ -27,7 +36,7 @@ function DayTile({ day: { date, status }, isSelected, onPress }) {
       onPress={onPress}
     >
       <Text variant="caption" color={getColor('secondaryText')}>
-        {date === getToday() ? 'วันนี้' : formatPattern(date, 'EEEEEE')}
+        {formatDayName(date)}
       </Text>
       <Text variant="section" color={getColor('text')}>
         {formatPattern(date, 'd')}
