@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildHours, createShop } from '../support/factories';
 import {
@@ -27,6 +28,21 @@ test('after midnight the schedule opens on the business date in progress', async
 
   expect(await screen.findByRole('button', { name: /^01:00–02:00/ })).toBeOnTheScreen();
   expect(screen.getByText('ศุกร์ 15 ม.ค. 2570')).toBeOnTheScreen();
+});
+
+test('returning to the schedule hours later scrolls to the current time', async () => {
+  const { shop } = await createBookedShop(server);
+  await openSchedule(shop);
+  fireEvent(await screen.findByRole('button', { name: /^14:00–15:00/ }), 'contentSizeChange');
+  await pressTab('คิววันนี้');
+  await setTime(parseTime('16:30'));
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+
+  await pressTab('ตารางนัด');
+  fireEvent(await screen.findByRole('button', { name: /^14:00–15:00/ }), 'contentSizeChange');
+
+  // The offset of 15:00 at Jest's fontScale of 2.
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: expect.closeTo(1040, -1), animated: false });
 });
 
 test('a closed date says that the shop is closed', async () => {

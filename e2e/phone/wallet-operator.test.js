@@ -89,6 +89,19 @@ describe('slip review', () => {
     );
   });
 
+  test('a hold in the queue opens its slip once the customer has sent one', async () => {
+    await createBooking(customer, shop);
+    await openOperatorTab('คิววันนี้');
+    await screen.findByRole('button', { name: 'รอลูกค้าส่งสลิป', disabled: true });
+    await createTopup(server, customer, shop);
+
+    await pressButton('ตรวจสลิปมัดจำ');
+    await pressButton('อนุมัติ');
+    await pressButton('ได้รับแล้ว อนุมัติ');
+
+    expect(await screen.findByRole('button', { name: 'เช็กอิน' })).toBeOnTheScreen();
+  });
+
   test('a slip that a hold awaits shows the countdown', async () => {
     await createBooking(customer, shop);
     await createTopup(server, customer, shop);

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useBookingActionMutation } from '../../../../api/bookings';
+import { useTopupsQuery } from '../../../../api/topups';
 import { Row } from '../../../../components/ui';
 import { playSuccessHaptic } from '../../../../lib/haptics';
 import { formatCustomerName } from '../../../../lib/text';
 import { showErrorToast, showToast } from '../../../../state/toast';
 import { RowButton } from '../../workplace/components/RowButton';
+import { useWorkplace } from '../../workplace/useWorkplace';
 
 const QUEUE_ACTIONS = ['check_in', 'call', 'complete', 'mark_no_show', 'pay_deposit'];
 
@@ -33,24 +35,33 @@ function TransitionButton({ entry, action, describeResult, ...buttonProps }) {
   );
 }
 
+function SlipButton({ customerId }) {
+  const navigation = useNavigation();
+  // Slips that a hold awaits are listed first, so the first page is enough.
+  const { data: topups, isLoading } = useTopupsQuery(useWorkplace().storeId, { isPending: true });
+  const topupId = topups?.find((topup) => topup.customerId === customerId)?.id;
+  return (
+    <RowButton
+      needsNetwork
+      label={topups && !topupId ? 'รอลูกค้าส่งสลิป' : 'ตรวจสลิปมัดจำ'}
+      disabled={!topupId}
+      isLoading={isLoading}
+      onPress={() => navigation.navigate('SlipReview', { topupId: `${topupId}` })}
+    />
+  );
+}
+
 /**
  * The next steps of `entry` through the queue. `hasEntryAhead` makes Call less prominent.
  * `onOpen` receives a `BookingOverlay` name.
  */
 export function QueueButtons({ entry, hasEntryAhead, onOpen }) {
-  const navigation = useNavigation();
   const { actions } = entry;
   const customerName = formatCustomerName(entry.customerName);
   const isCalled = entry.status === 'called';
   return (
     <Row wrap>
-      {actions.includes('pay_deposit') && (
-        <RowButton
-          needsNetwork
-          label="ดูสลิปที่รอตรวจ"
-          onPress={() => navigation.navigate('OperatorTabs', { screen: 'Slips' }, { pop: true })}
-        />
-      )}
+      {actions.includes('pay_deposit') && <SlipButton customerId={entry.customerId} />}
       {actions.includes('check_in') && (
         <TransitionButton
           entry={entry}

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useScheduleQuery } from '../../../../api/schedule';
@@ -12,7 +12,7 @@ import {
   Stack,
   TabHeader,
 } from '../../../../components/ui';
-import { shiftDate } from '../../../../lib/dates';
+import { getHour, shiftDate } from '../../../../lib/dates';
 import { useSlotsSubscription } from '../../../../realtime/useSlotsSubscription';
 import { spacing } from '../../../../theme';
 import { useWorkplace } from '../../workplace/useWorkplace';
@@ -44,6 +44,13 @@ function GridPlaceholder({ query, onNextDayPress }) {
   );
 }
 
+/** Returns the hour in which the screen last gained focus. */
+function useFocusHour() {
+  const [hour, setHour] = useState(() => getHour(Date.now()));
+  useFocusEffect(useCallback(() => setHour(getHour(Date.now())), []));
+  return hour;
+}
+
 function BranchSchedule({ branch }) {
   const navigation = useNavigation();
   const today = branch.businessDate;
@@ -51,6 +58,7 @@ function BranchSchedule({ branch }) {
   const date = otherDate ?? today;
   const query = useScheduleQuery(branch.id, date);
   useSlotsSubscription(branch.id);
+  const focusHour = useFocusHour();
 
   const selectDate = (newDate) => setOtherDate(newDate === today ? null : newDate);
   const addBooking = (params) => navigation.navigate('AddBooking', { date, ...params });
@@ -66,7 +74,8 @@ function BranchSchedule({ branch }) {
       </Stack>
       {query.data && hasGrid(query.data) ? (
         <ScheduleGrid
-          key={`${branch.id}/${date}`}
+          // The grid scrolls to the current time when it mounts, and the tab stays mounted all day.
+          key={[branch.id, date, date === today && focusHour].join('/')}
           schedule={query.data}
           onRefresh={query.refetch}
           onFreeTimePress={(staffId) => addBooking({ staffId })}
