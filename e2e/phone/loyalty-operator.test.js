@@ -122,6 +122,15 @@ describe('voucher scan', () => {
     expect(await screen.findByText('คูปองนี้ใช้ได้')).toBeOnTheScreen();
   });
 
+  test('a discount leads to the queue, where it is applied at checkout', async () => {
+    const { code } = await createVoucher(await createReward(shop));
+    await lookUpCode(code);
+
+    await pressButton('ไปที่คิววันนี้');
+
+    expect(await screen.findByRole('tab', { name: 'คิววันนี้' })).toBeSelected();
+  });
+
   test('a used item cannot be handed over again', async () => {
     const { code } = await createVoucher(await createReward(shop, ITEM_REWARD));
     await shop.owner.post(`/stores/${shop.store.id}/vouchers/${code}/fulfill`);

@@ -4,7 +4,9 @@ import * as Clipboard from 'expo-clipboard';
 import { createShop, createUser } from '../support/factories';
 import { fillField, pressButton, pressTab } from './support/actions';
 import { launchApp, server } from './support/app';
+import { waitForSocket } from './support/push';
 import { openSetupScreen } from './support/storeSetup';
+import { createStaffOperator, openShortcut } from './support/storeTab';
 
 const createInvitation = ({ owner, store }) => owner.post(`/stores/${store.id}/invitations`);
 
@@ -49,6 +51,17 @@ test('a revoked operator no longer operates the store', async () => {
 
   await screen.findByText('ทีมงาน 1 คน');
   expect(await invitee.get('/me/operated-stores')).toEqual([]);
+});
+
+test("revoking the staff role closes the store on that operator's phone", async () => {
+  const shop = await createShop(server);
+  const operator = await createStaffOperator(shop);
+  await openShortcut(operator, 'ลูกค้า');
+  await waitForSocket();
+
+  await shop.owner.delete(`/stores/${shop.store.id}/team/${operator.user.id}`);
+
+  expect(await screen.findByText('คุณไม่ได้อยู่ในทีมงานแล้ว')).toBeOnTheScreen();
 });
 
 test('a code typed in lower case opens operator mode', async () => {

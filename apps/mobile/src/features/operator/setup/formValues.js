@@ -1,7 +1,8 @@
 /** The values that each form starts with: those of a saved row, or else the defaults of a new one. */
 import { DEFAULT_HOURS_GROUP, groupHours } from './hours';
 import { ISO_WEEKDAYS } from '../../../lib/dates';
-import { isActive, listPerformers } from '../workplace/catalog';
+import { formatNumber } from '../../../lib/numbers';
+import { isActive, listServiceStaff } from '../workplace/catalog';
 
 const DEFAULT_SLOT_MINUTES = 30;
 
@@ -32,9 +33,9 @@ export function getServiceValues({ staff }, service) {
   if (service) {
     return {
       ...service,
-      priceBaht: `${service.priceBaht}`,
+      priceBaht: formatNumber(service.priceBaht),
       durationMin: `${service.durationMin}`,
-      staffIds: listIds(listPerformers(staff, service.id)),
+      staffIds: listIds(listServiceStaff(staff, service.id)),
     };
   }
   return {

@@ -10,5 +10,5 @@ export const sortActiveFirst = (rows) =>
 export const listBranchStaff = (staff, branchId) =>
   staff.filter((staffMember) => staffMember.branchId === branchId);
 
-export const listPerformers = (staff, serviceId) =>
+export const listServiceStaff = (staff, serviceId) =>
   staff.filter(({ serviceIds }) => serviceIds.includes(serviceId));

@@ -1,30 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import { CustomerIdentity } from './CustomerIdentity';
-import { Card, Divider, Pill, Row, Stack, Text, TextLink } from '../../../../components/ui';
+import { Card, Divider, Pill, Row, Text, TextLink } from '../../../../components/ui';
 import { dialPhone } from '../../../../lib/externalLinks';
 import { formatSatang } from '../../../../lib/money';
 import { formatNumber } from '../../../../lib/numbers';
 import { LEVELS } from '../../../loyalty/levels';
 import { RowButton } from '../../workplace/components/RowButton';
-
-function Statistic({ label, value, color }) {
-  return (
-    <Stack
-      accessible
-      role="summary"
-      aria-label={`${label} ${value}`}
-      align="center"
-      style={styles.statistic}
-    >
-      <Text variant="section" color={color}>
-        {value}
-      </Text>
-      <Text variant="caption">{label}</Text>
-    </Stack>
-  );
-}
+import { Statistic } from '../../workplace/components/Statistic';
 
 function NoteCard({ customer: { customerId, note } }) {
   const navigation = useNavigation();
@@ -53,7 +36,7 @@ export function CustomerSummary({ storeId, customer }) {
           <Pill {...LEVELS[membership.level]} />
         </CustomerIdentity>
         <Divider />
-        <Row wrap>
+        <Row wrap gap="xs">
           <Statistic label="ใช้บริการ" value={formatNumber(visitCount)} />
           <Statistic
             label="ไม่มาตามนัด"
@@ -76,7 +59,3 @@ export function CustomerSummary({ storeId, customer }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  statistic: { flexGrow: 1 },
-});

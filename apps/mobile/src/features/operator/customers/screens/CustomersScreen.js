@@ -27,7 +27,7 @@ function NoCustomers({ isFiltered, onClearFilters }) {
     <EmptyState
       icon="card-account-details-outline"
       title="ยังไม่มีลูกค้า"
-      message="ลูกค้าที่จอง เติมเงิน หรือแชทกับร้านจะแสดงที่นี่"
+      message="ผู้ที่จอง เติมเงิน หรือแชทจะแสดงที่นี่"
       action={{ label: 'แชร์ลิงก์ร้าน', onPress: () => navigation.navigate('ShopLink') }}
     />
   );

@@ -66,7 +66,7 @@ function PayoutForm({ storeId, customer }) {
   }
   return (
     <FormBody form={form} mutation={mutation} submitLabel="บันทึกการโอนคืน" onSubmit={handleSubmit}>
-      <Notice>โอนเงินให้ลูกค้าผ่านแอปธนาคารของคุณก่อน แล้วจึงบันทึกที่นี่</Notice>
+      <Notice title="โอนผ่านแอปธนาคารของคุณก่อน">แล้วจึงบันทึกยอดที่โอนให้ลูกค้าที่นี่</Notice>
       <Card>
         <CustomerIdentity customer={customer} />
         <Divider />

@@ -8,20 +8,20 @@ const BLOCKER_KINDS = {
   pending_topup: {
     icon: 'receipt-text-outline',
     formatTitle: ({ count }) => `สลิปรอตรวจ ${formatNumber(count)} รายการ`,
-    advice: 'ตรวจสลิปให้ครบทุกรายการ',
+    subtitle: 'ตรวจสลิปให้ครบทุกรายการ',
     openScreen: (navigation) => navigation.popTo('OperatorTabs', { screen: 'Slips' }),
   },
   active_booking: {
     icon: 'calendar-clock-outline',
     formatTitle: ({ count }) => `นัดค้างอยู่ ${formatNumber(count)} นัด`,
-    advice: 'คิดเงินหรือยกเลิกให้ครบทุกสาขา',
+    subtitle: 'คิดเงินหรือยกเลิกทุกสาขา',
     openScreen: (navigation) => navigation.popTo('OperatorTabs', { screen: 'Schedule' }),
   },
   balance: {
     icon: 'wallet-outline',
     formatTitle: ({ count, amountSatang }) =>
       `ลูกค้า ${formatNumber(count)} คนมีเงินเหลือ ${formatSatang(amountSatang)}`,
-    advice: 'โอนเงินคืนให้ลูกค้าทุกคน',
+    subtitle: 'โอนเงินคืนให้ลูกค้าทุกคน',
     openScreen: (navigation) => navigation.navigate('Customers', { filter: 'hasBalance' }),
   },
 };
@@ -36,12 +36,12 @@ export function ClosureBlockers({ blockers }) {
       <SectionHeader title="ต้องจัดการก่อนปิดร้าน" />
       <ListCard>
         {blockers.map((blocker) => {
-          const { icon, formatTitle, advice, openScreen } = BLOCKER_KINDS[blocker.kind];
+          const { icon, formatTitle, subtitle, openScreen } = BLOCKER_KINDS[blocker.kind];
           return (
             <ListRow
               key={blocker.kind}
               title={formatTitle(blocker)}
-              subtitle={advice}
+              subtitle={subtitle}
               leading={<Avatar icon={icon} tone="warning" />}
               onPress={() => openScreen(navigation)}
             />

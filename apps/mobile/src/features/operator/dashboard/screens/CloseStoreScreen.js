@@ -22,8 +22,8 @@ import { ClosureBlockers } from '../components/ClosureBlockers';
 
 const CONSEQUENCES = [
   { icon: 'store-off-outline', text: 'ลูกค้าค้นหาและจองร้านนี้ไม่ได้อีก' },
-  { icon: 'gift-off-outline', text: 'แต้มและคูปองของลูกค้าใช้ไม่ได้อีก' },
-  { icon: 'account-off-outline', text: 'คุณและทีมงานเข้าโหมดร้านของร้านนี้ไม่ได้อีก' },
+  { icon: 'gift-off-outline', text: 'แต้มและคูปองใช้ไม่ได้อีก' },
+  { icon: 'account-off-outline', text: 'ทีมงานจัดการร้านนี้ไม่ได้อีก' },
 ];
 
 function ClosureDialog({ store, onClose }) {

@@ -1,22 +1,17 @@
 import { useConversationsQuery } from '../../../../api/chat';
-import { EmptyState, QueryList, Screen, TabHeader, Text } from '../../../../components/ui';
+import { EmptyState, QueryList, Screen } from '../../../../components/ui';
 import { ConversationRow } from '../../../chat/components/ConversationRow';
 import { NotificationBell } from '../../../notifications/components/NotificationBell';
 import { PermissionPrompt } from '../../../notifications/components/PermissionPrompt';
 import { usePushPermission } from '../../../notifications/usePushPermission';
+import { StoreTabHeader } from '../../workplace/components/StoreTabHeader';
 import { useWorkplace } from '../../workplace/useWorkplace';
 
 export function InboxScreen({ navigation }) {
-  const { store } = useWorkplace();
-  const query = useConversationsQuery(store.id);
+  const { storeId } = useWorkplace();
+  const query = useConversationsQuery(storeId);
   const { status } = usePushPermission();
-  const header = (
-    <TabHeader title="แชทกับลูกค้า" actions={<NotificationBell />}>
-      <Text variant="caption" numberOfLines={1}>
-        {store.name}
-      </Text>
-    </TabHeader>
-  );
+  const header = <StoreTabHeader title="แชทกับลูกค้า" actions={<NotificationBell />} />;
   // An operator may never make a booking, which is where customers are asked.
   const permissionPrompt = status === 'undetermined' && (
     <PermissionPrompt

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useFulfillVoucherMutation } from '../../../../api/loyalty';
@@ -49,6 +50,16 @@ function ValidityNotice({ voucher }) {
   );
 }
 
+function DiscountNotice() {
+  const navigation = useNavigation();
+  const openQueue = () => navigation.popTo('OperatorTabs', { screen: 'Queue' });
+  return (
+    <Notice title="ส่วนลดใช้ตอนคิดเงิน" action={{ label: 'ไปที่คิววันนี้', onPress: openQueue }}>
+      แตะ “ใช้คูปองของลูกค้า” ในหน้าคิดเงิน
+    </Notice>
+  );
+}
+
 export function VoucherResult({ storeId, voucher, onReset }) {
   const mutation = useFulfillVoucherMutation(storeId);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -71,9 +82,7 @@ export function VoucherResult({ storeId, voucher, onReset }) {
           <ValidityNotice voucher={voucher} />
         )}
         <VoucherDetails voucher={voucher} />
-        {isUsable && !isItem && (
-          <Notice title="ส่วนลดใช้ตอนคิดเงิน">เปิดการจองของลูกค้าในคิววันนี้ แล้วสแกนคูปองนี้ในขั้นตอนคิดเงิน</Notice>
-        )}
+        {isUsable && !isItem && <DiscountNotice />}
       </ScrollBody>
       <Footer>
         {isUsable && isItem && (

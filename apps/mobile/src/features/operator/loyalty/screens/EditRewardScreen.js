@@ -39,15 +39,12 @@ function RewardFields({ control }) {
           placeholder={`เช่น ${exampleTitle}`}
         />
       </SettingsCard>
-      <SettingsCard
-        icon="star-outline"
-        title="เงื่อนไขการแลก"
-        description="การแก้ไขไม่มีผลกับคูปองที่แลกไปแล้ว"
-      >
+      <SettingsCard icon="star-outline" title="เงื่อนไขการแลก" description="ไม่มีผลกับคูปองที่แลกไปแล้ว">
         <TextField
           control={control}
           name="costPoints"
           label="แต้มที่ใช้แลก"
+          placeholder="เช่น 100"
           unit="แต้ม"
           inputMode="numeric"
         />
@@ -94,7 +91,7 @@ export function EditRewardScreen({ route }) {
   const { storeId } = useWorkplace();
   const rewardId = route.params?.rewardId;
   return (
-    <QueryScreen query={useRewardsQuery(storeId)} title={rewardId ? 'แก้ไขของรางวัล' : 'ของรางวัลใหม่'}>
+    <QueryScreen query={useRewardsQuery(storeId)} title={rewardId ? 'แก้ไขของรางวัล' : 'เพิ่มของรางวัล'}>
       {(rewards) => (
         <RewardForm storeId={storeId} reward={rewards.find(({ id }) => id === rewardId)} />
       )}

@@ -7,11 +7,11 @@ import { VoucherResult } from '../components/VoucherResult';
 
 export function VoucherScanScreen() {
   const { storeId } = useWorkplace();
-  const lookup = useLookUpVoucherMutation(storeId);
+  const mutation = useLookUpVoucherMutation(storeId);
   return (
     <Screen title="สแกนคูปอง">
-      {lookup.isSuccess ? (
-        <VoucherResult storeId={storeId} voucher={lookup.data} onReset={lookup.reset} />
+      {mutation.isSuccess ? (
+        <VoucherResult storeId={storeId} voucher={mutation.data} onReset={mutation.reset} />
       ) : (
         <ScrollBody>
           <SettingsCard
@@ -19,8 +19,8 @@ export function VoucherScanScreen() {
             title="คูปองของลูกค้า"
             description="สแกน QR หรือพิมพ์รหัสก็ได้"
           >
-            <ErrorNotice error={lookup.error} />
-            <VoucherCodeEntry isLoading={lookup.isPending} onSubmit={lookup.mutate} />
+            <ErrorNotice error={mutation.error} />
+            <VoucherCodeEntry isLoading={mutation.isPending} onSubmit={mutation.mutate} />
           </SettingsCard>
         </ScrollBody>
       )}

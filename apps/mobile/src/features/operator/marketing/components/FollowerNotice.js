@@ -6,7 +6,7 @@ export function FollowerNotice({ storeId }) {
   const { data } = useFollowerCountQuery(storeId);
   return (
     <Notice icon="heart-outline" title={data ? `ผู้ติดตาม ${formatNumber(data.count)} คน` : 'ผู้ติดตาม'}>
-      ลูกค้าที่กดหัวใจให้ร้านและเปิดรับโปรโมชัน จะได้รับการแจ้งเตือน 1 ครั้งเมื่อโปรโมชันเริ่ม
+      เมื่อโปรโมชันเริ่ม เราจะแจ้งลูกค้าที่กดหัวใจให้ร้านและเปิดรับการแจ้งเตือน
     </Notice>
   );
 }

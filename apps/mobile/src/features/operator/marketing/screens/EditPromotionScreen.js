@@ -5,9 +5,9 @@ import { FormBody, TextField, useSubmitAndGoBack, useZodForm } from '../../../..
 import { Card, Notice, QueryScreen } from '../../../../components/ui';
 import { getToday, shiftDate } from '../../../../lib/dates';
 import { createNameSchema, createTextSchema } from '../../../../lib/validation';
+import { DateRangeField } from '../../workplace/components/DateRangeField';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { FollowerNotice } from '../components/FollowerNotice';
-import { PromotionDatesField } from '../components/PromotionDatesField';
 import { PromotionPreview } from '../components/PromotionPreview';
 import { toDateRange, toInstantRange } from '../promotionDates';
 
@@ -55,10 +55,16 @@ function PromotionForm({ storeId, promotion }) {
           control={form.control}
           name="body"
           label="รายละเอียด (ไม่บังคับ)"
-          placeholder="เช่น เงื่อนไขและบริการที่ร่วมรายการ"
+          placeholder="เช่น บริการที่ร่วมรายการ"
           hint="หากมีส่วนลด ให้ปรับราคาเองตอนคิดเงิน"
         />
-        <PromotionDatesField control={form.control} />
+        <DateRangeField
+          control={form.control}
+          name="dateRange"
+          label="ช่วงวันที่"
+          hint="แสดงในหน้าร้านจนถึงเที่ยงคืนของวันสุดท้าย"
+          minDate={getToday()}
+        />
       </Card>
       <PromotionPreview control={form.control} />
       {promotion?.sentAt ? (

@@ -25,7 +25,7 @@ function ReplyForm({ storeId, review }) {
           name="text"
           label="คำตอบของร้าน"
           placeholder="เช่น ขอบคุณที่มาใช้บริการ"
-          hint="ไม่เกิน 500 ตัวอักษร ทุกคนจะเห็นคำตอบนี้ในหน้าร้าน"
+          hint="ทุกคนจะเห็นคำตอบนี้ในหน้าร้าน"
         />
       </Card>
     </FormBody>

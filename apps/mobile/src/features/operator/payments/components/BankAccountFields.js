@@ -15,7 +15,7 @@ function LengthWarning({ bank, digitCount }) {
   }
   return (
     <Notice tone="warning" title={`เลขบัญชี${bank.name}มักมี ${bank.digitCount} หลัก`}>
-      {`คุณกรอก ${digitCount} หลัก หากตรวจแล้วถูกต้อง บันทึกได้เลย`}
+      {`คุณกรอก ${digitCount} หลัก หากถูกต้องก็บันทึกได้`}
     </Notice>
   );
 }

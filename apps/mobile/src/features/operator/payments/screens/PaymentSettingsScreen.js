@@ -22,7 +22,7 @@ function PaymentSettingsForm({ storeId, settings }) {
           control={form.control}
           name="depositBaht"
           label="มัดจำต่อการจอง"
-          hint="ใส่ 0 หากไม่เก็บ ลูกค้าได้มัดจำคืนเมื่อยกเลิกก่อนนัดอย่างน้อย 2 ชั่วโมง"
+          hint="ใส่ 0 หากไม่เก็บมัดจำ ลูกค้าที่ยกเลิกก่อนนัดอย่างน้อย 2 ชั่วโมงจะได้มัดจำคืน"
           unit="บาท"
           inputMode="numeric"
         />

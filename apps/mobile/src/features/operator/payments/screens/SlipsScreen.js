@@ -2,13 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useTopupsQuery } from '../../../../api/topups';
-import {
-  EmptyState,
-  QueryList,
-  Screen,
-  SegmentedControl,
-  TabHeader,
-} from '../../../../components/ui';
+import { EmptyState, QueryList, Screen, SegmentedControl } from '../../../../components/ui';
+import { StoreTabHeader } from '../../workplace/components/StoreTabHeader';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { SlipCard } from '../components/SlipCard';
 import { usePendingSlipCount } from '../usePendingSlipCount';
@@ -22,7 +17,7 @@ function SlipsEmptyState({ isPending }) {
       <EmptyState
         icon="bank-outline"
         title="ร้านยังไม่เปิดรับเติมเงิน"
-        message="ลูกค้าเติมเงินได้เมื่อเจ้าของร้านระบุบัญชีรับเงิน"
+        message="เจ้าของร้านต้องระบุบัญชีรับเงินก่อน"
         action={isOwner && { label: 'ระบุบัญชีรับเงิน', onPress: openSettings }}
       />
     );
@@ -46,7 +41,7 @@ export function SlipsScreen() {
     { value: false, label: 'ประวัติ' },
   ];
   return (
-    <Screen header={<TabHeader title="สลิปเติมเงิน" />} updatedAt={query.dataUpdatedAt}>
+    <Screen header={<StoreTabHeader title="สลิปเติมเงิน" />} updatedAt={query.dataUpdatedAt}>
       <QueryList
         query={query}
         header={<SegmentedControl options={options} value={isPending} onChange={setIsPending} />}

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
-
-import { Card, Row, Stack, Text } from '../../../../components/ui';
+import { Card, Row } from '../../../../components/ui';
+import { Statistic } from '../../workplace/components/Statistic';
 
 const LABELS_BY_GROUP = {
   notArrived: 'ยังไม่มา',
@@ -15,22 +14,15 @@ export function QueueCounters({ groups }) {
     <Card padding="sm">
       <Row wrap gap="xs">
         {Object.entries(LABELS_BY_GROUP).map(([group, label]) => (
-          <Stack
+          <Statistic
             key={group}
-            accessible
-            aria-label={`${label} ${groups[group].length} คิว`}
-            align="center"
-            style={styles.counter}
-          >
-            <Text variant="title">{groups[group].length}</Text>
-            <Text variant="caption">{label}</Text>
-          </Stack>
+            variant="title"
+            label={label}
+            value={groups[group].length}
+            spokenValue={`${groups[group].length} คิว`}
+          />
         ))}
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  counter: { flexGrow: 1, minWidth: '22%' },
-});

@@ -20,7 +20,7 @@ export function BookingTotals({ totals }) {
         <SummaryRow label="มัดจำที่ไม่คืน" value={formatSatang(totals.forfeitedSatang)} />
         <SummaryRow label="ส่วนลดจากคูปอง" value={formatSatang(totals.discountSatang)} />
         <Divider />
-        <Text variant="caption">ยอดขายหักส่วนลดแล้ว และไม่รวมมัดจำที่ไม่คืน</Text>
+        <Text variant="caption">ทั้งสองรายการนี้ไม่นับเป็นยอดขาย</Text>
       </Card>
     </>
   );

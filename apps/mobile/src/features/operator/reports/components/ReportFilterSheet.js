@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Chip, Grid, OptionRow, RowGroup, SectionHeader, Sheet } from '../../../../components/ui';
-import { formatShortDate, getToday } from '../../../../lib/dates';
+import { formatShortDate } from '../../../../lib/dates';
 import { showToast } from '../../../../state/toast';
 import { DateRangeSheet } from '../../workplace/components/DateSheets';
 import { useWorkplace } from '../../workplace/useWorkplace';
@@ -33,7 +33,7 @@ export function ReportFilterSheet({ filter, onClose }) {
       <DateRangeSheet
         title="เลือกช่วงวันที่"
         value={filter.params}
-        maxDate={getToday()}
+        maxDate={filter.today}
         onChange={handleRangeChange}
         onClose={onClose}
       />

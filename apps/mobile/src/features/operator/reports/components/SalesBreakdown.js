@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useSalesBreakdownQuery } from '../../../../api/reports';
+import { ProgressBar } from '../../../../components/ProgressBar';
 import {
   Card,
   Notice,
@@ -15,9 +15,8 @@ import {
 import { formatSatang } from '../../../../lib/money';
 import { formatNumber } from '../../../../lib/numbers';
 import { joinParts } from '../../../../lib/text';
-import { colors, radii, spacing } from '../../../../theme';
 import { COUNTER_METHOD_LABELS } from '../../../booking/components/ReceiptCard';
-import { calculatePercentage, formatPercentage } from '../percentages';
+import { formatPercentage } from '../percentages';
 
 const GROUPING_OPTIONS = [
   { value: 'byService', label: 'บริการ' },
@@ -46,11 +45,7 @@ function GroupList({ groups }) {
             <Text grow>{name}</Text>
             <Text variant="strong">{formatSatang(salesSatang)}</Text>
           </Row>
-          <View style={styles.track}>
-            <View
-              style={[styles.bar, { width: `${calculatePercentage(salesSatang, totalSatang)}%` }]}
-            />
-          </View>
+          <ProgressBar label={name} fraction={salesSatang / totalSatang} />
           <Text variant="caption">
             {joinParts(
               `${formatPercentage(salesSatang, totalSatang)} ของยอดขาย`,
@@ -82,8 +77,3 @@ export function SalesBreakdown({ storeId, params }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { borderRadius: radii.pill, backgroundColor: colors.primaryContainer },
-  bar: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.primary },
-});

@@ -9,8 +9,8 @@ import { calculatePercentage } from '../percentages';
 const PLOT_HEIGHT = 96;
 const EMPTY_BAR_HEIGHT = 3;
 
-function Bar({ bar, peakSatang, isCurrent }) {
-  const height = `${calculatePercentage(bar.salesSatang, peakSatang)}%`;
+function Bar({ bar, maxSatang, isCurrent }) {
+  const height = `${calculatePercentage(bar.salesSatang, maxSatang)}%`;
   return (
     <Stack grow align="center" gap="xs">
       <View style={styles.column}>
@@ -36,11 +36,11 @@ function Bar({ bar, peakSatang, isCurrent }) {
 
 /** `series` comes from `buildSalesSeries`. The bar that ends `today` is highlighted. */
 export function SalesChart({ series: { title, bars }, today }) {
-  const peakSatang = Math.max(...bars.map(({ salesSatang }) => salesSatang));
-  const peakBar = bars.find(({ salesSatang }) => salesSatang === peakSatang);
+  const maxSatang = Math.max(...bars.map(({ salesSatang }) => salesSatang));
+  const maxBar = bars.find(({ salesSatang }) => salesSatang === maxSatang);
   const summary =
-    peakSatang > 0
-      ? joinParts(`สูงสุด ${formatSatang(peakSatang)}`, peakBar.label)
+    maxSatang > 0
+      ? joinParts(`สูงสุด ${formatSatang(maxSatang)}`, maxBar.label)
       : 'ยังไม่มียอดขายในช่วงนี้';
   return (
     <Stack accessible role="img" aria-label={`กราฟ${title} ${summary}`} gap="md">
@@ -50,7 +50,7 @@ export function SalesChart({ series: { title, bars }, today }) {
           <Bar
             key={bar.firstDate}
             bar={bar}
-            peakSatang={peakSatang}
+            maxSatang={maxSatang}
             isCurrent={bar.lastDate === today}
           />
         ))}

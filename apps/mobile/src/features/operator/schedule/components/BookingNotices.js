@@ -32,7 +32,7 @@ export function BookingNotices({ booking }) {
           icon="timer-sand"
           title={`เก็บเวลานี้ไว้ถึง ${formatTime(booking.holdExpiresAt)} น.`}
         >
-          หากร้านอนุมัติสลิปของลูกค้าทัน นัดจะยืนยันเอง
+          หากอนุมัติสลิปทัน นัดจะยืนยันเอง
         </Notice>
       )}
       {customerId && <CustomerNote storeId={booking.store.id} customerId={customerId} />}

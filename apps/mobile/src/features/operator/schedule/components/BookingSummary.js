@@ -7,6 +7,11 @@ import { isBookingActive } from '../../../booking/statuses';
 
 const SOURCE_LABELS = { app: 'จองผ่านแอป', phone: 'ร้านจองให้', walk_in: 'มาที่ร้าน' };
 
+function hasAmountRows(booking) {
+  const isDepositSettled = booking.refundedSatang + booking.forfeitedSatang > 0;
+  return !booking.receipt && (isBookingActive(booking) || isDepositSettled);
+}
+
 export function BookingSummary({ booking }) {
   return (
     <Card>
@@ -19,8 +24,12 @@ export function BookingSummary({ booking }) {
       <SummaryRow label="ผู้ให้บริการ" value={booking.staffName} />
       <SummaryRow label="วันที่" value={formatRelativeDate(booking.start, formatFullDate)} />
       <SummaryRow label="เวลา" value={formatTimeRange(booking.start, booking.end)} />
-      {isBookingActive(booking) && <Divider />}
-      {!booking.receipt && <BookingAmountRows booking={booking} />}
+      {hasAmountRows(booking) && (
+        <>
+          <Divider />
+          <BookingAmountRows booking={booking} />
+        </>
+      )}
     </Card>
   );
 }

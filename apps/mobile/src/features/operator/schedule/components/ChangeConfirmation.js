@@ -1,12 +1,12 @@
 import { Button, Notice, Sheet, Text } from '../../../../components/ui';
+import { formatDateTime } from '../../../../lib/dates';
 import { dialPhone } from '../../../../lib/externalLinks';
 import { formatPhone } from '../../../../lib/phone';
-import { joinParts } from '../../../../lib/text';
-import { describeEntry } from '../entryText';
+import { formatCustomerName, joinParts } from '../../../../lib/text';
 
 /** Confirms that the store changed `booking`, and prompts the operator to phone its customer. */
 export function ChangeConfirmation({ title, booking, onClose }) {
-  const { customerId, customerPhone } = booking;
+  const { customerId, customerName, customerPhone, serviceName, staffName, start } = booking;
 
   function handleCallPress() {
     dialPhone(customerPhone);
@@ -15,7 +15,9 @@ export function ChangeConfirmation({ title, booking, onClose }) {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Notice tone="success">{joinParts(describeEntry(booking), booking.staffName)}</Notice>
+      <Notice tone="success" title={joinParts(formatCustomerName(customerName), serviceName)}>
+        {joinParts(formatDateTime(start), staffName)}
+      </Notice>
       {customerPhone ? (
         <>
           <Text>

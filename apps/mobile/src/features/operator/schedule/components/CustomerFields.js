@@ -15,7 +15,7 @@ const MIN_NAME_QUERY_LENGTH = 2;
 // A shorter text is only a carrier prefix, such as "081-2", which many customers share.
 const MIN_PHONE_QUERY_LENGTH = 6;
 
-function CustomerRow({ customer: { name, phone, noShowCount }, ...props }) {
+function CustomerOption({ customer: { name, phone, noShowCount }, ...props }) {
   return (
     <ListRow
       title={formatCustomerName(name)}
@@ -35,7 +35,7 @@ function CustomerMatches({ text, onSelect }) {
       <View style={styles.matches}>
         <RowGroup>
           {matches.map((customer) => (
-            <CustomerRow
+            <CustomerOption
               key={customer.customerId}
               customer={customer}
               trailing={
@@ -58,7 +58,7 @@ function SelectedCustomer({ customerId, onClear }) {
     <Field label="ลูกค้า">
       <QuerySection query={query}>
         {(customer) => (
-          <CustomerRow
+          <CustomerOption
             customer={customer}
             trailing={<TextLink label="เปลี่ยน" onPress={onClear} />}
           />

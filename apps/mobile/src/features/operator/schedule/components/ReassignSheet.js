@@ -29,7 +29,7 @@ function StaffChoice({ entry, schedule, mutation }) {
     ({ id }) => id !== entry.staffId && isStaffFree(schedule, id, entry),
   );
   if (freeStaff.length === 0) {
-    return <Notice tone="warning">ไม่มีผู้ให้บริการคนอื่นที่ทำบริการนี้และว่างในเวลานี้</Notice>;
+    return <Notice tone="warning">ไม่มีผู้ให้บริการคนอื่นที่รับนัดนี้ได้</Notice>;
   }
   const selectedStaff = findById(freeStaff, staffId) ?? freeStaff[0];
   return (

@@ -58,7 +58,7 @@ export function ScheduleGrid({ schedule, onRefresh, onFreeTimePress }) {
     scrollOffset.set(event.contentOffset.x),
   );
 
-  function revealCurrentTime() {
+  function scrollToCurrentTime() {
     if (!hasScrolledRef.current && isInProgress) {
       const offset = layout.getOffset(currentTime - VISIBLE_PAST_MS);
       scrollRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
@@ -73,10 +73,12 @@ export function ScheduleGrid({ schedule, onRefresh, onFreeTimePress }) {
         ref={scrollRef}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
-        onContentSizeChange={revealCurrentTime}
+        onContentSizeChange={scrollToCurrentTime}
       >
         <View>
           <HourLines layout={layout} currentTime={isInProgress ? currentTime : null} />
+          {/* Drawn before the columns, so that it doesn't strike through an entry's text. */}
+          {isInProgress && <CurrentTimeLine layout={layout} time={currentTime} />}
           <Animated.ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
@@ -95,7 +97,6 @@ export function ScheduleGrid({ schedule, onRefresh, onFreeTimePress }) {
               />
             ))}
           </Animated.ScrollView>
-          {isInProgress && <CurrentTimeLine layout={layout} time={currentTime} />}
         </View>
       </ScrollView>
     </>

@@ -1,21 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import { RemoveButton } from './RemoveButton';
 import { useDeleteInvitationMutation } from '../../../../api/team';
+import { copyText } from '../../../../components/clipboard';
 import { Button, Card, Row, Stack, Text } from '../../../../components/ui';
 import { formatDateTime } from '../../../../lib/dates';
 import { formatCode } from '../../../../lib/text';
-import { showToast } from '../../../../state/toast';
 
 export function InvitationCard({ storeId, invitation }) {
   const mutation = useDeleteInvitationMutation(storeId);
   const code = formatCode(invitation.code);
-
-  async function handleCopyPress() {
-    await setStringAsync(code);
-    showToast('คัดลอกรหัสเชิญแล้ว');
-  }
-
   return (
     <Card gap="md">
       <Row>
@@ -34,7 +26,12 @@ export function InvitationCard({ storeId, invitation }) {
           variables={invitation.id}
         />
       </Row>
-      <Button variant="outline" icon="content-copy" label="คัดลอกรหัส" onPress={handleCopyPress} />
+      <Button
+        variant="outline"
+        icon="content-copy"
+        label="คัดลอกรหัส"
+        onPress={() => copyText({ name: 'รหัสเชิญ', text: code })}
+      />
     </Card>
   );
 }

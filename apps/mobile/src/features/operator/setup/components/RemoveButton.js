@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog, IconButton } from '../../../../components/ui';
+import { spacing } from '../../../../theme';
 
 /** Runs `mutation` with `variables` after a confirmation. Other props go to `ConfirmDialog`. */
 export function RemoveButton({ label, icon = 'trash-can-outline', mutation, variables, ...props }) {
@@ -14,7 +16,9 @@ export function RemoveButton({ label, icon = 'trash-can-outline', mutation, vari
 
   return (
     <>
-      <IconButton icon={icon} label={label} color="secondaryText" onPress={openDialog} />
+      <View style={styles.button}>
+        <IconButton icon={icon} label={label} color="secondaryText" onPress={openDialog} />
+      </View>
       {isConfirming && (
         <ConfirmDialog
           isDestructive
@@ -27,3 +31,8 @@ export function RemoveButton({ label, icon = 'trash-can-outline', mutation, vari
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, rather than its touch target, with the end of the row.
+  button: { marginRight: -spacing.md },
+});

@@ -12,7 +12,7 @@ function listTasks({ branches, services, staff }) {
       icon: 'map-marker-outline',
       isDone: branches.some(isActive),
       ...(branches.length === 0
-        ? { subtitle: 'ที่ตั้ง เบอร์โทร และเวลาเปิด-ปิด', routeName: 'FirstBranch' }
+        ? { subtitle: 'ที่ตั้งและเวลาเปิด-ปิด', routeName: 'FirstBranch' }
         : { subtitle: 'เปิดใช้งานอย่างน้อย 1 สาขา', routeName: 'Branches' }),
     },
     {

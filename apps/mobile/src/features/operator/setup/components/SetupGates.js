@@ -22,7 +22,7 @@ export function BranchGate({ setup, children }) {
       routeName="FirstBranch"
       icon="map-marker-outline"
       title="ร้านยังไม่มีสาขา"
-      message="เพิ่มสาขาก่อน จึงจะกำหนดผู้ให้บริการและวันหยุดได้"
+      message="กรุณาเพิ่มสาขาก่อนทำขั้นตอนนี้"
       actionLabel="เพิ่มสาขา"
     />
   );
@@ -40,7 +40,7 @@ export function StaffFormGate({ setup, children }) {
           routeName="FirstService"
           icon="tag-outline"
           title="ร้านยังไม่มีบริการ"
-          message="เพิ่มบริการก่อน จึงจะเลือกได้ว่าใครทำบริการไหน"
+          message="กรุณาเพิ่มบริการก่อนทำขั้นตอนนี้"
           actionLabel="เพิ่มบริการ"
         />
       )}

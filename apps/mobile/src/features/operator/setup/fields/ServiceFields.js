@@ -33,6 +33,7 @@ export function ServiceFields({ control, setup }) {
             control={control}
             name="priceBaht"
             label="ราคา"
+            placeholder="เช่น 500"
             unit="บาท"
             inputMode="numeric"
           />
@@ -56,7 +57,7 @@ export function ServiceFields({ control, setup }) {
           control={control}
           name="bufferMinutes"
           label="เวลาเตรียมก่อนคิวถัดไป"
-          hint="เผื่อไว้เก็บของหรือทำความสะอาด ลูกค้าไม่เห็นเวลานี้"
+          hint="เผื่อไว้ทำความสะอาด ลูกค้าไม่เห็นเวลานี้"
           minuteCounts={BUFFER_MINUTE_COUNTS}
         />
       </Card>

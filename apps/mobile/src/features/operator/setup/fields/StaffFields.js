@@ -4,7 +4,7 @@ import { CheckboxListField } from './CheckboxListField';
 import { PhotoListField } from './PhotoListField';
 import { WeekdayPicker } from './WeekdayPicker';
 import { Field, SelectField, TextField } from '../../../../components/form';
-import { Card, Text } from '../../../../components/ui';
+import { Card, Notice } from '../../../../components/ui';
 import { describeService } from '../../../booking/shopSelection';
 import { findById, isActive } from '../../workplace/catalog';
 
@@ -12,9 +12,13 @@ import { findById, isActive } from '../../workplace/catalog';
 function BranchField({ control, branches, staffMember }) {
   if (staffMember) {
     return (
-      <Field label="สาขา" hint="หากย้ายสาขา ให้ปิดใช้งานแล้วเพิ่มใหม่">
-        <Text>{findById(branches, staffMember.branchId).name}</Text>
-      </Field>
+      <Notice
+        tone="neutral"
+        icon="map-marker-outline"
+        title={findById(branches, staffMember.branchId).name}
+      >
+        หากย้ายสาขา ให้ปิดใช้งานที่นี่ แล้วเพิ่มเป็นผู้ให้บริการของสาขาใหม่
+      </Notice>
     );
   }
   const options = branches.map(({ id, name }) => ({ value: id, label: name }));

@@ -22,7 +22,7 @@ export function BranchesScreen({ navigation }) {
         emptyStateProps={{
           icon: 'map-marker-outline',
           title: 'ยังไม่มีสาขา',
-          message: 'บอกที่ตั้งและเวลาเปิด-ปิด ให้ลูกค้าแถวนั้นหาร้านเจอ',
+          message: 'ใส่ที่ตั้ง ให้ลูกค้าแถวนั้นหาร้านเจอ',
         }}
         addLabel="เพิ่มสาขา"
         onAddPress={() => navigation.navigate('EditBranch')}

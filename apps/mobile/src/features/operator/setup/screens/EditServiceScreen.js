@@ -1,6 +1,6 @@
 import { useSaveServiceMutation } from '../../../../api/stores';
 import { Screen } from '../../../../components/ui';
-import { findById, listPerformers } from '../../workplace/catalog';
+import { findById, listServiceStaff } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { EditForm } from '../components/EditForm';
 import { ActiveField } from '../fields/ActiveField';
@@ -13,14 +13,14 @@ export function EditServiceScreen({ route }) {
   const workplace = useWorkplace();
   const service = findById(workplace.services, route.params?.serviceId);
   const mutation = useSaveServiceMutation(workplace.storeId, service?.id);
-  const performers = listPerformers(workplace.staff, service?.id);
+  const serviceStaff = listServiceStaff(workplace.staff, service?.id);
   return (
     <Screen title={service ? 'แก้ไขบริการ' : 'เพิ่มบริการ'}>
       <EditForm
         schema={serviceSchema}
         defaultValues={getServiceValues(workplace, service)}
         mutation={mutation}
-        affectedBranchIds={[...new Set(performers.map(({ branchId }) => branchId))]}
+        affectedBranchIds={[...new Set(serviceStaff.map(({ branchId }) => branchId))]}
       >
         {(control) => (
           <>

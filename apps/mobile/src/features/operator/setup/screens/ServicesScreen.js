@@ -1,6 +1,6 @@
 import { Screen } from '../../../../components/ui';
 import { describeService } from '../../../booking/shopSelection';
-import { isActive, listPerformers } from '../../workplace/catalog';
+import { isActive, listServiceStaff } from '../../workplace/catalog';
 import { useWorkplace } from '../../workplace/useWorkplace';
 import { CatalogList, CatalogRow } from '../components/CatalogList';
 
@@ -11,7 +11,7 @@ export function ServicesScreen({ navigation }) {
       row={service}
       icon="tag-outline"
       subtitle={describeService(service)}
-      warning={!listPerformers(staff, service.id).some(isActive) && 'ยังไม่มีผู้ให้บริการ'}
+      warning={!listServiceStaff(staff, service.id).some(isActive) && 'ยังไม่มีผู้ให้บริการ'}
       onPress={() => navigation.navigate('EditService', { serviceId: service.id })}
     />
   );

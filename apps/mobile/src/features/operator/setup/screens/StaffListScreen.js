@@ -44,7 +44,7 @@ export function StaffListScreen({ navigation }) {
         emptyStateProps={{
           icon: 'account-outline',
           title: 'ยังไม่มีผู้ให้บริการ',
-          message: 'สาขาจะรับจองได้เมื่อมีผู้ให้บริการอย่างน้อย 1 คน',
+          message: 'ต้องมีอย่างน้อย 1 คนจึงจะรับจองได้',
         }}
         addLabel="เพิ่มผู้ให้บริการ"
         onAddPress={() => navigation.navigate('EditStaff', branchId && { branchId })}

@@ -21,10 +21,10 @@ export function BranchSwitcher() {
       {isSheetOpen && (
         <OptionSheet
           title="เลือกสาขา"
-          options={branches.map(({ id, name, address }) => ({
+          options={branches.map(({ id, name, address, active }) => ({
             value: id,
             label: name,
-            detail: address,
+            detail: active ? address : 'ปิดใช้งาน',
           }))}
           value={branch.id}
           onChange={(branchId) => selectWorkplace({ storeId, branchId })}

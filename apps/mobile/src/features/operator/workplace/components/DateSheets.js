@@ -37,7 +37,7 @@ export function DateRangeSheet({ title, value, onChange, onClose, ...bounds }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <Text variant="caption">
-        {isChoosingLastDate ? 'แตะวันสุดท้าย หรือยืนยันหากเป็นวันเดียว' : 'แตะวันแรก'}
+        {isChoosingLastDate ? 'แตะวันสุดท้าย หรือยืนยันหากเป็นวันเดียว' : 'แตะวันแรก แล้วแตะวันสุดท้าย'}
       </Text>
       <ThaiCalendar {...range} {...bounds} onDayPress={handleDayPress} />
       <Button

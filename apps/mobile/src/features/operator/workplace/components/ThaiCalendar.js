@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { IconButton, Row, Stack, Text, Touchable } from '../../../../components/ui';
@@ -10,10 +10,11 @@ import {
   formatWeekday,
   getToday,
 } from '../../../../lib/dates';
-import { colors, radii, sizes, tones } from '../../../../theme';
+import { colors, radii, sizes } from '../../../../theme';
 
 const MONDAY = 1;
-const CALENDAR_THEME = { weekVerticalMargin: 0 };
+const MAX_FONT_SCALE = 1.4;
+const CALENDAR_THEME = { weekVerticalMargin: 1 };
 
 const SelectionContext = createContext(null);
 
@@ -29,7 +30,13 @@ function MonthHeader({ month, addMonth }) {
       </Row>
       <Row aria-hidden gap="none">
         {ISO_WEEKDAYS.map((weekday) => (
-          <Text key={weekday} grow variant="caption" align="center" maxFontSizeMultiplier={1.4}>
+          <Text
+            key={weekday}
+            grow
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {formatWeekday(weekday, 'short')}
           </Text>
         ))}
@@ -38,38 +45,38 @@ function MonthHeader({ month, addMonth }) {
   );
 }
 
-function getDayTone(date, { firstDate, lastDate }) {
-  if (date === firstDate || date === lastDate) {
-    return tones.solid;
-  }
-  return firstDate < date && date < lastDate ? tones.primary : tones.plain;
-}
-
 function Day({ date: { dateString: date, day } }) {
-  const { minDate, maxDate, onDayPress, ...range } = use(SelectionContext);
+  const { firstDate, lastDate, minDate, maxDate, onDayPress } = use(SelectionContext);
   const isDisabled = date < minDate || date > maxDate;
-  const tone = getDayTone(date, range);
+  const isSelected = firstDate <= date && date <= lastDate;
+  const isEndpoint = date === firstDate || date === lastDate;
+  const defaultColor = isDisabled ? 'outlineStrong' : 'heading';
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={formatFullDate(date)}
-      aria-checked={tone !== tones.plain}
-      disabled={isDisabled}
+    <View
       style={[
-        styles.day,
-        date === getToday() && styles.today,
-        { backgroundColor: colors[tone.background] },
+        styles.cell,
+        isSelected && styles.range,
+        date === firstDate && styles.rangeStart,
+        date === lastDate && styles.rangeEnd,
       ]}
-      onPress={() => onDayPress(date)}
     >
-      <Text
-        variant="strong"
-        color={isDisabled ? 'outlineStrong' : tone.color}
-        maxFontSizeMultiplier={1.4}
+      <Touchable
+        role="checkbox"
+        aria-label={formatFullDate(date)}
+        aria-checked={isSelected}
+        disabled={isDisabled}
+        style={[styles.day, date === getToday() && styles.today, isEndpoint && styles.endpoint]}
+        onPress={() => onDayPress(date)}
       >
-        {day}
-      </Text>
-    </Touchable>
+        <Text
+          variant="strong"
+          color={isEndpoint ? 'onPrimary' : defaultColor}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {day}
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 
@@ -90,12 +97,16 @@ export function ThaiCalendar(selection) {
 }
 
 const styles = StyleSheet.create({
+  cell: { alignSelf: 'stretch' },
+  range: { backgroundColor: colors.primaryContainer },
+  rangeStart: { borderTopLeftRadius: radii.md, borderBottomLeftRadius: radii.md },
+  rangeEnd: { borderTopRightRadius: radii.md, borderBottomRightRadius: radii.md },
   day: {
-    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     height: sizes.touchTarget,
     borderRadius: radii.md,
   },
   today: { borderWidth: 1, borderColor: colors.primary },
+  endpoint: { backgroundColor: colors.primary },
 });

@@ -75,8 +75,8 @@ export function WorkplaceGate({ children }) {
     <GateScreen>
       <EmptyState
         icon="store-off-outline"
-        title="คุณไม่ได้อยู่ในทีมงานของร้านนี้แล้ว"
-        message="ร้านอาจปิดไปแล้ว หรือเจ้าของร้านนำคุณออกจากทีมงาน"
+        title="คุณไม่ได้อยู่ในทีมงานแล้ว"
+        message="ร้านอาจปิดไปแล้ว หรือคุณถูกนำออก"
       />
     </GateScreen>
   );

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import { Stack, Text } from '../../../../components/ui';
+
+/** A value above its label, one of four in a wrapping `Row`. `valueProps` go to the value's `Text`. */
+export function Statistic({ label, value, spokenValue = value, ...valueProps }) {
+  return (
+    <Stack
+      accessible
+      role="summary"
+      aria-label={`${label} ${spokenValue}`}
+      align="center"
+      style={styles.statistic}
+    >
+      <Text variant="section" {...valueProps}>
+        {value}
+      </Text>
+      <Text variant="caption">{label}</Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistic: { flexGrow: 1, minWidth: '20%' },
+});
