@@ -1,5 +1,10 @@
 import { captureScreen, tapButton, waitForText } from './capture';
 
+async function submitEmail(page, email) {
+  await page.getByRole('textbox').fill(email);
+  await tapButton(page, 'ส่งรหัส');
+}
+
 captureScreen('auth-sign-in', async ({ page, openApp }) => {
   await openApp('/');
   await waitForText(page, 'ดูร้านก่อน');
@@ -7,16 +12,24 @@ captureScreen('auth-sign-in', async ({ page, openApp }) => {
 
 captureScreen('auth-email-invalid', async ({ page, openApp }) => {
   await openApp('/sign-in/email');
-  await page.getByRole('textbox').fill('mali@');
-  await tapButton(page, 'ส่งรหัส');
+  await submitEmail(page, 'mali@');
   await waitForText(page, 'กรุณากรอกอีเมลให้ครบ');
 });
 
 captureScreen('auth-email-code', async ({ page, openApp }) => {
   await openApp('/sign-in/email');
-  await page.getByRole('textbox').fill('mali@example.com');
-  await tapButton(page, 'ส่งรหัส');
+  await submitEmail(page, 'mali@example.com');
   await waitForText(page, 'กรอกรหัสจากอีเมล');
+});
+
+captureScreen('auth-email-code-wrong', async ({ page, openApp, server }) => {
+  await openApp('/sign-in/email');
+  await submitEmail(page, 'mali@example.com');
+  await waitForText(page, 'กรอกรหัสจากอีเมล');
+  const { code } = await server.api.get('/dev/email-code?email=mali@example.com');
+  await page.getByLabel('รหัส 6 หลัก').fill(code.replace(/\d/g, (digit) => 9 - digit));
+  await tapButton(page, 'ยืนยันรหัส');
+  await waitForText(page, 'รหัสไม่ถูกต้อง');
 });
 
 captureScreen('auth-profile', async ({ page, openApp }) => {
@@ -26,3 +39,17 @@ captureScreen('auth-profile', async ({ page, openApp }) => {
   await tapButton(page, 'เริ่มใช้งาน');
   await waitForText(page, 'กรุณากรอกเบอร์มือถือ');
 });
+
+for (const [screenName, tabLabel] of Object.entries({
+  bookings: 'การจอง',
+  wallets: 'กระเป๋า',
+  chats: 'แชท',
+  account: 'บัญชี',
+})) {
+  captureScreen(`${screenName}-guest`, async ({ page, openApp }) => {
+    await openApp('/');
+    await tapButton(page, 'ดูร้านก่อน');
+    await tapButton(page, tabLabel, 'tab');
+    await waitForText(page, 'คุณยังไม่ได้เข้าสู่ระบบ');
+  });
+}

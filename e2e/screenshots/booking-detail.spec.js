@@ -1,5 +1,5 @@
 import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
-import { createBooking, createUser } from '../support/factories';
+import { createBooking, createShop, createUser, savePaymentSettings } from '../support/factories';
 import { parseTime } from '../support/server';
 import { createTopup } from '../support/walletFactories';
 
@@ -74,6 +74,14 @@ captureScreen('booking-hold-slip-pending', async ({ page, openApp, server, seed 
   await waitForText(page, 'ร้านกำลังตรวจสลิปของคุณ');
 });
 
+captureScreen('booking-hold-slip-rejected', async ({ page, openApp, server, seed }) => {
+  const { customer, booking } = await createUnpaidHold(server, seed);
+  const { id } = await createTopup(server, customer, seed, { amountBaht: 100 });
+  await seed.owner.post(`/stores/${seed.store.id}/topups/${id}/reject`, { reason: 'รูปสลิปไม่ชัด' });
+  await openApp(`/bookings/${booking.id}`, customer.login);
+  await waitForText(page, 'ส่งสลิปใหม่');
+});
+
 captureScreen('booking-hold-expired', async ({ page, openApp, server, seed }) => {
   const { customer, booking } = await createUnpaidHold(server, seed);
   await server.setClock(parseTime('14:10'));
@@ -95,6 +103,22 @@ captureScreen('booking-cancelled-by-store', async ({ page, openApp, seed }) => {
   await seed.owner.post(`/bookings/${booking.id}/cancel-by-store`, { reason: 'ช่างลาป่วยกะทันหัน' });
   await openApp(`/bookings/${booking.id}`, 'customer');
   await waitForText(page, 'ร้านยกเลิกการจองนี้');
+});
+
+captureScreen('booking-moved-by-store', async ({ page, openApp, seed }) => {
+  const { id, staffId } = await findBooking(seed, isConfirmedWithDeposit);
+  await seed.owner.post(`/bookings/${id}/move`, {
+    start: parseTime('11:00', '2027-01-28'),
+    staffId,
+  });
+  await openApp(`/bookings/${id}`, 'customer');
+  await waitForText(page, 'ร้านปรับนัดนี้');
+});
+
+captureScreen('booking-reviewed', async ({ page, openApp, seed }) => {
+  const booking = await findBooking(seed, ({ reviewStars }) => reviewStars !== null);
+  await openApp(`/bookings/${booking.id}`, 'customer');
+  await page.getByText('แชทกับร้าน').scrollIntoViewIfNeeded();
 });
 
 captureScreen('booking-offline', async ({ page, context, openApp, seed }) => {
@@ -120,6 +144,15 @@ captureScreen('booking-cancel-dialog', async ({ page, openApp, seed }) => {
 captureScreen('booking-prepay-dialog', async ({ page, openApp, seed }) => {
   await openApp(`/bookings/${(await findBooking(seed, isConfirmedWithDeposit)).id}`, 'customer');
   await tapButton(page, 'จ่ายล่วงหน้า');
+});
+
+captureScreen('booking-prepay-low-balance', async ({ page, openApp, server, seed }) => {
+  const shop = await createShop(server);
+  await savePaymentSettings(shop);
+  const booking = await createBooking(seed.customer, shop, { start: parseTime('17:00') });
+  await openApp(`/bookings/${booking.id}`, 'customer');
+  await tapButton(page, 'จ่ายล่วงหน้า');
+  await waitForText(page, 'ยอดในกระเป๋าไม่พอ');
 });
 
 captureScreen('booking-reschedule', async ({ page, openApp, seed }) => {

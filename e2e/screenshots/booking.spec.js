@@ -17,6 +17,11 @@ async function selectFreeTime(page) {
   await tapButton(page, '17:00', 'radio');
 }
 
+async function openSummary(page) {
+  await selectFreeTime(page);
+  await tapButton(page, 'ถัดไป');
+}
+
 /** Returns a shop whose only slot on `date` is booked. */
 async function createFullShop(server, date) {
   const shop = await createShop(server, { branch: { hours: buildHours('10:00', '11:00') } });
@@ -95,24 +100,42 @@ captureScreen('book-time-error', async ({ page, openApp, seed }) => {
 
 captureScreen('book-summary', async ({ page, openApp, seed }) => {
   await openApp(getStepPath(seed, 'time'), 'customer');
-  await selectFreeTime(page);
-  await tapButton(page, 'ถัดไป');
+  await openSummary(page);
   await tapButton(page, 'ใช้คูปองส่วนลด');
   await tapButton(page, 'ส่วนลด', 'radio');
   await waitForText(page, '-฿');
 });
 
+captureScreen('book-summary-no-deposit', async ({ page, openApp, server }) => {
+  await openApp(getStepPath(await createShop(server), 'time'), 'customer');
+  await openSummary(page);
+  await waitForText(page, 'ไม่มีมัดจำ');
+});
+
+captureScreen('book-summary-offline', async ({ page, context, openApp, seed }) => {
+  await openApp(getStepPath(seed, 'time'), 'customer');
+  await openSummary(page);
+  await waitForText(page, 'มัดจำตอนนี้');
+  await context.setOffline(true);
+  await waitForText(page, 'ไม่มีอินเทอร์เน็ต');
+});
+
+captureScreen('book-success', async ({ page, openApp, seed }) => {
+  await openApp(getStepPath(seed, 'time'), 'customer');
+  await openSummary(page);
+  await tapButton(page, 'ยืนยันและจ่ายมัดจำ');
+  await waitForText(page, 'จองสำเร็จแล้ว');
+});
+
 captureScreen('book-summary-low-balance', async ({ page, openApp, server, seed }) => {
   await openApp(getStepPath(seed, 'time'), (await createUser(server)).login);
-  await selectFreeTime(page);
-  await tapButton(page, 'ถัดไป');
+  await openSummary(page);
   await waitForText(page, 'ขาดอีก');
 });
 
 captureScreen('book-summary-voucher-sheet', async ({ page, openApp, seed }) => {
   await openApp(getStepPath(seed, 'time'), 'customer');
-  await selectFreeTime(page);
-  await tapButton(page, 'ถัดไป');
+  await openSummary(page);
   await tapButton(page, 'ใช้คูปองส่วนลด');
   await waitForText(page, 'ไม่ใช้คูปอง');
 });
@@ -123,8 +146,7 @@ captureScreen('book-summary-unpaid-hold', async ({ page, openApp, server }) => {
   await savePaymentSettings(shop, { depositBaht: 100 });
   await createBooking(customer, shop, { start: parseTime('16:00') });
   await openApp(getStepPath(shop, 'time'), customer.login);
-  await selectFreeTime(page);
-  await tapButton(page, 'ถัดไป');
+  await openSummary(page);
   await tapButton(page, 'จองไว้ก่อน');
   await waitForText(page, 'ดูการจองของฉัน');
 });

@@ -1,10 +1,29 @@
 import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
-import { createUser } from '../support/factories';
+import { createShop, createUser } from '../support/factories';
 import { parseTime } from '../support/server';
+
+async function denyLocation(context) {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+}
 
 captureScreen('home', async ({ page, openApp }) => {
   await openApp('/', 'customer');
   await waitForText(page, '650 ม.');
+});
+
+captureScreen('home-guest', async ({ page, openApp }) => {
+  await openApp('/');
+  await tapButton(page, 'ดูร้านก่อน');
+  await waitForText(page, '650 ม.');
+});
+
+captureScreen('home-offline', async ({ page, context, openApp }) => {
+  await openApp('/', 'customer');
+  await waitForText(page, '650 ม.');
+  await context.setOffline(true);
+  await tapButton(page, 'นวด', 'radio');
+  await waitForText(page, 'ยังไม่มีข้อมูลในเครื่อง');
 });
 
 captureScreen('home-loading', async ({ page, openApp }) => {
@@ -30,6 +49,7 @@ captureScreen('home-area-sheet', async ({ page, openApp }) => {
   await tapButton(page, 'กรุงเทพฯ');
   await page.getByLabel('พิมพ์เขต อำเภอ หรือจังหวัด').fill('บางก');
   await waitForText(page, 'บางกะปิ');
+  await page.getByLabel('พิมพ์เขต อำเภอ หรือจังหวัด').blur();
 });
 
 captureScreen('home-no-results', async ({ page, openApp }) => {
@@ -45,11 +65,18 @@ captureScreen('home-no-stores', async ({ page, openApp, server }) => {
 });
 
 captureScreen('home-location-denied', async ({ page, context, openApp }) => {
-  await context.clearPermissions();
-  await context.grantPermissions([]);
+  await denyLocation(context);
   await openApp('/', 'owner');
   await waitForText(page, 'พิมพ์ชื่อพื้นที่');
   await waitForText(page, 'เริ่มต้น');
+});
+
+captureScreen('home-area-sheet-location-denied', async ({ page, context, openApp }) => {
+  await denyLocation(context);
+  await openApp('/', 'customer');
+  await tapButton(page, 'พิมพ์ชื่อพื้นที่');
+  await tapButton(page, 'ใช้ตำแหน่งปัจจุบัน');
+  await page.getByRole('alert').waitFor();
 });
 
 async function selectShops(page, shopCount) {
@@ -74,9 +101,16 @@ for (const shopCount of [2, 3]) {
   });
 }
 
+captureScreen('compare-closed-shops', async ({ page, openApp, server }) => {
+  const shops = [await createShop(server), await createShop(server)];
+  await Promise.all(shops.map(({ owner, store }) => owner.post(`/stores/${store.id}/closure`)));
+  await openApp(`/compare/${shops.map(({ branch }) => branch.id).join(',')}`, 'customer');
+  await waitForText(page, 'ร้านที่เลือกปิดรับจองแล้ว');
+});
+
 captureScreen('favourites', async ({ page, openApp }) => {
   await openApp('/favourites', 'customer');
-  await waitForText(page, '650 ม.');
+  await waitForText(page, 'เริ่มต้น');
 });
 
 captureScreen('favourites-empty', async ({ page, openApp }) => {

@@ -48,6 +48,13 @@ captureScreen('vouchers', async ({ page, openApp, seed }) => {
   await waitForText(page, 'ใช้ได้ถึง');
 });
 
+captureScreen('voucher-sheet', async ({ page, openApp, seed }) => {
+  const { title } = await createItemVoucher(seed);
+  await openApp(`/wallets/${seed.store.id}/vouchers`, 'customer');
+  await tapButton(page, title);
+  await page.getByRole('img', { name: 'QR ของคูปอง' }).waitFor();
+});
+
 captureScreen('vouchers-used', async ({ page, openApp, seed }) => {
   await createUsedVoucher(seed);
   await openApp(`/wallets/${seed.store.id}/vouchers`, 'customer');

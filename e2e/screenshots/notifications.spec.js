@@ -11,7 +11,7 @@ captureScreen('notifications', async ({ page, openApp }) => {
 
 captureScreen('notifications-operator', async ({ page, openApp }) => {
   await openApp('/notifications', 'owner');
-  await waitForText(page, 'วันนี้');
+  await waitForText(page, 'มีสลิปรอตรวจ');
 });
 
 captureScreen('notifications-empty', async ({ page, openApp, server }) => {

@@ -1,8 +1,13 @@
-import { captureScreen, failRequests, tapButton, waitForText } from './capture';
-import { createShop } from '../support/factories';
+import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
+import { buildHours, createShop } from '../support/factories';
 
 captureScreen('shop', async ({ page, openApp, seed }) => {
   await openApp(`/shops/${seed.store.id}`, 'customer');
+  await waitForText(page, 'เปิดอยู่');
+});
+
+captureScreen('shop-guest', async ({ page, openApp, seed }) => {
+  await openApp(`/shops/${seed.store.id}`);
   await waitForText(page, 'เปิดอยู่');
 });
 
@@ -24,6 +29,12 @@ captureScreen('shop-reviews', async ({ page, openApp, seed }) => {
   await page.getByText('ดูรีวิวทั้งหมด').scrollIntoViewIfNeeded();
 });
 
+captureScreen('shop-no-reviews', async ({ page, openApp, server }) => {
+  const { store } = await createShop(server, { branch: { hours: buildHours('17:00', '23:00') } });
+  await openApp(`/shops/${store.id}`, 'customer');
+  await tapButton(page, 'รีวิว', 'tab');
+});
+
 captureScreen('shop-branch-sheet', async ({ page, openApp, seed }) => {
   await openApp(`/shops/${seed.store.id}`, 'customer');
   await tapButton(page, 'อีก 2 สาขา');
@@ -37,9 +48,15 @@ captureScreen('shop-photo-viewer', async ({ page, openApp, seed }) => {
 
 captureScreen('shop-offline', async ({ page, context, openApp, seed }) => {
   await openApp(`/shops/${seed.store.id}`, 'customer');
-  await waitForText(page, '650 ม.');
+  await waitForText(page, 'เปิดอยู่');
   await context.setOffline(true);
   await waitForText(page, 'ไม่มีอินเทอร์เน็ต');
+});
+
+captureScreen('shop-loading', async ({ page, openApp, seed }) => {
+  await stallRequests(page, '**/discovery/stores/*');
+  await openApp(`/shops/${seed.store.id}`, 'customer');
+  await page.getByRole('heading', { name: 'ร้าน' }).waitFor();
 });
 
 captureScreen('shop-error', async ({ page, openApp, seed }) => {

@@ -1,9 +1,12 @@
 import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
 import { createShop, createUser } from '../support/factories';
 
-async function downloadSlip(server, { customer, store }) {
+/** Only a rejected slip can be submitted again. */
+async function downloadSlip(server, { customer, store }, status = 'rejected') {
   const { items } = await customer.get(`/me/stores/${store.id}/wallet-entries`);
-  const response = await fetch(server.url + items.find((entry) => entry.slip).slip.url);
+  const response = await fetch(
+    server.url + items.find((entry) => entry.status === status).slip.url,
+  );
   return Buffer.from(await response.arrayBuffer());
 }
 
@@ -133,6 +136,13 @@ captureScreen('topup-attached', async ({ page, openApp, server, seed }) => {
   await attachSlip(page, await downloadSlip(server, seed));
   await waitForText(page, 'แนบสลิปแล้ว');
   await page.getByText('ล้างรายการนี้').scrollIntoViewIfNeeded();
+});
+
+captureScreen('topup-duplicate-slip', async ({ page, openApp, server, seed }) => {
+  await openApp(`/wallets/${seed.store.id}/topup`, 'customer');
+  await attachSlip(page, await downloadSlip(server, seed, 'pending'));
+  await tapButton(page, 'ส่งสลิป');
+  await waitForText(page, 'สลิปนี้เคยส่งให้ร้านแล้ว');
 });
 
 captureScreen('topup-success', async ({ page, openApp, server, seed }) => {
