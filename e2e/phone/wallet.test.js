@@ -10,7 +10,7 @@ import {
   savePaymentSettings,
 } from '../support/factories';
 import { parseTime } from '../support/server';
-import { pressButton, pressTab } from './support/actions';
+import { pressButton, pressRadio, pressTab } from './support/actions';
 import { launchApp, quitApp, server, setTime } from './support/app';
 import { setOnline } from './support/device';
 import { dropNextPostResponse } from './support/droppedResponse';
@@ -87,6 +87,17 @@ describe('a 14:00 booking with a 100-baht deposit', () => {
     expect(await screen.findByText('จ่ายล่วงหน้าแล้ว')).toBeOnTheScreen();
     expect(screen.queryByText('จ่ายล่วงหน้าจากกระเป๋า?')).not.toBeOnTheScreen();
   });
+});
+
+test('the summary of a booking without a deposit shows the balance', async () => {
+  launchApp({ user: customer, path: `/shops/${shop.store.id}` });
+  await pressButton('จอง ตัดผม');
+  await pressButton('ช่างฝน');
+  await pressRadio('14:00');
+
+  await pressButton('ถัดไป');
+
+  expect(await screen.findByText('ไม่มีมัดจำ ยอดในกระเป๋า ฿1,000')).toBeOnTheScreen();
 });
 
 test('a store without bank details offers no top-up', async () => {

@@ -30,7 +30,7 @@ export async function signInWithLine(adapters) {
 }
 
 /**
- * Removes every trace of the user from the phone. It does not revoke the token on the server.
+ * Clears the session and the user's data from the phone, without revoking the token on the server.
  * With `keepsLink`, the next sign-in continues at the link that opened the app, instead of Home.
  */
 export async function endSession(adapters, { keepsLink = false } = {}) {
@@ -55,7 +55,7 @@ export async function restoreSession(adapters) {
   if (token && user) {
     activateSession(adapters, { token, user });
   } else if (token || user) {
-    // The iOS keychain outlives an uninstall, so one can exist without the other.
+    // The iOS keychain persists after an uninstall, so a token can exist without its user.
     await endSession(adapters);
   }
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { useAdapters } from '../../../adapters/context';
@@ -10,6 +11,7 @@ import { Button, Card, ErrorNotice, Footer, ScrollBody } from '../../../componen
 import { extractDigits } from '../../../lib/numbers';
 import { useCurrentTime } from '../../../lib/useCurrentTime';
 import { showErrorToast, showToast } from '../../../state/toast';
+import { spacing, typography } from '../../../theme';
 import { startSession } from '../session';
 import { FormIntro } from './FormIntro';
 
@@ -57,17 +59,18 @@ export function CodeForm({ email, onEmailChange, onSignedIn }) {
         <FormIntro
           icon="email-check-outline"
           title="กรอกรหัสจากอีเมล"
-          message={`เราส่งรหัสไปที่ ${email} แล้ว`}
+          message={`เราส่งรหัสไปแล้วที่\n${email}`}
         />
         <Card>
           <TextField
             control={form.control}
             name="code"
             label="รหัส 6 หลัก"
-            hint="รหัสใช้ได้ 10 นาที หากไม่พบ ลองดูในจดหมายขยะ"
+            hint={'รหัสใช้ได้ 10 นาที\nหากไม่พบอีเมล ลองดูในจดหมายขยะ'}
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
+            style={styles.codeInput}
             formatText={(text) => extractDigits(text).slice(0, CODE_LENGTH)}
             onSubmitEditing={handleSubmit}
           />
@@ -87,3 +90,12 @@ export function CodeForm({ email, onEmailChange, onSignedIn }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  codeInput: {
+    fontFamily: typography.title.fontFamily,
+    fontSize: typography.title.fontSize,
+    letterSpacing: spacing.sm,
+    textAlign: 'center',
+  },
+});

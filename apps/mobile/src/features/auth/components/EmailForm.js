@@ -26,13 +26,14 @@ export function EmailForm({ defaultEmail, onCodeSent }) {
         <FormIntro
           icon="email-outline"
           title="กรอกอีเมลของคุณ"
-          message="เราจะส่งรหัส 6 หลักไปให้ ไม่ต้องจำรหัสผ่าน"
+          message={'เราจะส่งรหัส 6 หลักไปให้\nไม่ต้องจำรหัสผ่าน'}
         />
         <Card>
           <TextField
             control={form.control}
             name="email"
             label="อีเมล"
+            placeholder="เช่น mali@gmail.com"
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"

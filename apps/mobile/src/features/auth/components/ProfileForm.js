@@ -1,23 +1,16 @@
 import { z } from 'zod';
 
-import { useUpdateProfileMutation } from '../../../api/accounts';
 import { FormBody, PhoneField, TextField, useZodForm } from '../../../components/form';
 import { Card } from '../../../components/ui';
 import { createNameSchema, mobileNumberSchema } from '../../../lib/validation';
 
 const schema = z.object({ name: createNameSchema('กรุณากรอกชื่อ'), phone: mobileNumberSchema });
 
-/** `header` and `children` go above and below the fields. */
-export function ProfileForm({ user, submitLabel, onSaved, header, children }) {
+/** `header` and `children` go above and below the fields. Other props go to `FormBody`. */
+export function ProfileForm({ user, header, children, ...props }) {
   const form = useZodForm(schema, { name: user.name ?? '', phone: user.phone ?? '' });
-  const mutation = useUpdateProfileMutation();
   return (
-    <FormBody
-      form={form}
-      mutation={mutation}
-      submitLabel={submitLabel}
-      onSubmit={(body) => mutation.mutate(body, { onSuccess: onSaved })}
-    >
+    <FormBody form={form} {...props}>
       {header}
       <Card gap="lg">
         <TextField control={form.control} name="name" label="ชื่อหรือชื่อเล่น" autoComplete="name" />

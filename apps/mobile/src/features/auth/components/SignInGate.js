@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
+import { useUpdateProfileMutation } from '../../../api/accounts';
 import { Button, Screen, Stack } from '../../../components/ui';
 import { useUser } from '../../../state/session';
 import { useSignOutMutation } from '../useSignOutMutation';
@@ -8,6 +9,7 @@ import { ProfileForm } from './ProfileForm';
 import { SignInOptions } from './SignInOptions';
 
 function ProfileSetup({ user }) {
+  const profileMutation = useUpdateProfileMutation();
   const signOutMutation = useSignOutMutation();
   const intro = (
     <FormIntro
@@ -18,7 +20,13 @@ function ProfileSetup({ user }) {
   );
   return (
     <Screen header={<Stack padding="md" />}>
-      <ProfileForm user={user} submitLabel="เริ่มใช้งาน" header={intro}>
+      <ProfileForm
+        user={user}
+        header={intro}
+        mutation={profileMutation}
+        submitLabel="เริ่มใช้งาน"
+        onSubmit={profileMutation.mutate}
+      >
         <Button
           variant="text"
           label="ใช้บัญชีอื่น"

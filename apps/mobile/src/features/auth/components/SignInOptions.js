@@ -35,7 +35,7 @@ function Introduction() {
         <Text role="heading" variant="display" color="onPrimary">
           ตามนัด
         </Text>
-        <Text variant="section" color="onPrimaryMuted">
+        <Text variant="strong" color="onPrimaryMuted">
           จองคิวร้านโปรดได้ทุกเวลา ไม่ต้องโทร
         </Text>
       </Stack>
@@ -90,7 +90,6 @@ export function SignInOptions() {
         <Row justify="center">
           <TextLink
             label="อ่านนโยบายความเป็นส่วนตัว"
-            color="secondaryText"
             onPress={() => navigation.navigate('PrivacyNotice')}
           />
         </Row>

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { BookingHeading } from './StoreHeading';
 import { Card, Divider, Pill, Row, Text } from '../../../components/ui';
-import { formatFullDate, formatRelativeDate, formatTime } from '../../../lib/dates';
+import { formatPattern, formatRelativeDate, formatShortDate, formatTime } from '../../../lib/dates';
 import { STATUS_PILLS } from '../statuses';
+
+const formatWeekdayAndDate = (date) => `${formatPattern(date, 'EEEEEE')} ${formatShortDate(date)}`;
 
 export function BookingCard({ booking }) {
   const navigation = useNavigation();
@@ -13,7 +15,7 @@ export function BookingCard({ booking }) {
       <Divider />
       <Row wrap justify="space-between">
         <Text variant="strong" color="heading">
-          {formatRelativeDate(booking.start, formatFullDate)} {formatTime(booking.start)} น.
+          {formatRelativeDate(booking.start, formatWeekdayAndDate)} {formatTime(booking.start)} น.
         </Text>
         <Pill {...STATUS_PILLS[booking.status]} />
       </Row>

@@ -11,7 +11,7 @@ export function CancelDialog({ booking, onClose }) {
     <ConfirmDialog
       isDestructive
       title="ยกเลิกการจองนี้?"
-      message={`${booking.serviceName} ${formatDateTime(booking.start)}`}
+      message={`${booking.serviceName}\n${formatDateTime(booking.start)}`}
       confirmLabel="ยืนยันการยกเลิก"
       cancelLabel="เก็บนัดไว้"
       mutation={mutation}
@@ -21,11 +21,11 @@ export function CancelDialog({ booking, onClose }) {
       onClose={onClose}
     >
       {refundSatang > 0 && (
-        <Notice tone="success" title={`คุณจะได้รับ ${formatSatang(refundSatang)} คืนเข้ากระเป๋า`} />
+        <Notice tone="success" title={`ได้รับ ${formatSatang(refundSatang)} คืนเข้ากระเป๋า`} />
       )}
       {forfeitSatang > 0 && (
         <Notice tone="warning" title={`คุณจะไม่ได้รับมัดจำ ${formatSatang(forfeitSatang)} คืน`}>
-          เพราะเหลือไม่ถึง 2 ชั่วโมงก่อนเวลานัด
+          เพราะเหลือเวลาไม่ถึง 2 ชั่วโมง
         </Notice>
       )}
     </ConfirmDialog>

@@ -12,6 +12,7 @@ import {
   QuerySection,
   SummaryRow,
 } from '../../../components/ui';
+import { playSuccessHaptic } from '../../../lib/haptics';
 import { formatSatang } from '../../../lib/money';
 import { useRequestId } from '../../../lib/useRequestId';
 
@@ -33,7 +34,7 @@ export function HoldPayment({ booking }) {
           needsNetwork
           label="จ่ายมัดจำจากกระเป๋า"
           isLoading={mutation.isPending}
-          onPress={() => mutation.mutate({ requestId })}
+          onPress={() => mutation.mutate({ requestId }, { onSuccess: playSuccessHaptic })}
         />
       );
     }
@@ -41,7 +42,7 @@ export function HoldPayment({ booking }) {
     if (uncoveredSatang <= 0) {
       return (
         <Notice icon="timer-sand" title="ร้านกำลังตรวจสลิปของคุณ">
-          เมื่อร้านอนุมัติ การจองจะยืนยันเอง ไม่ต้องโอนซ้ำ
+          {'เมื่อร้านอนุมัติ การจองจะยืนยันเอง\nไม่ต้องโอนซ้ำ'}
         </Notice>
       );
     }

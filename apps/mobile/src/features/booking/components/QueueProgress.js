@@ -8,7 +8,7 @@ const MARKER_SIZE = 36;
 const STEPS = [
   { status: 'confirmed', label: 'จองแล้ว', icon: 'calendar-check' },
   { status: 'waiting', label: 'รอคิว', icon: 'timer-sand' },
-  { status: 'called', label: 'รับบริการ', icon: 'bullhorn-outline' },
+  { status: 'called', label: 'ถึงคิว', icon: 'bullhorn-outline' },
   { status: 'completed', label: 'เสร็จสิ้น', icon: 'flag-checkered' },
 ];
 

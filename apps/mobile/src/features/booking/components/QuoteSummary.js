@@ -4,6 +4,14 @@ import { Card, Divider, Icon, Notice, Row, SummaryRow, Text } from '../../../com
 import { formatSatang } from '../../../lib/money';
 import { sizes } from '../../../theme';
 
+function describePayment({ depositSatang, balanceSatang }) {
+  const balance = formatSatang(balanceSatang);
+  if (depositSatang > 0) {
+    return `หักจากกระเป๋าร้านนี้ ซึ่งมีอยู่ ${balance}`;
+  }
+  return balanceSatang > 0 ? `ไม่มีมัดจำ ยอดในกระเป๋า ${balance}` : 'ไม่มีมัดจำ จ่ายหลังใช้บริการ';
+}
+
 export function QuoteSummary({ quote, isStartingPrice }) {
   const hasDeposit = quote.depositSatang > 0;
   const shortfallSatang = quote.depositSatang - quote.balanceSatang;
@@ -20,11 +28,7 @@ export function QuoteSummary({ quote, isStartingPrice }) {
         />
         <Row gap="xs">
           <Icon name="wallet-outline" color="secondaryText" size={sizes.iconSmall} />
-          <Text variant="caption">
-            {hasDeposit
-              ? `หักจากกระเป๋าร้านนี้ ซึ่งมีอยู่ ${formatSatang(quote.balanceSatang)}`
-              : 'ไม่ต้องจ่ายมัดจำ จ่ายหลังใช้บริการ'}
-          </Text>
+          <Text variant="caption">{describePayment(quote)}</Text>
         </Row>
       </Card>
       {shortfallSatang > 0 && (

@@ -4,11 +4,13 @@ import { useCurrentTime } from '../../../lib/useCurrentTime';
 
 export function RefundNotice({ deadline }) {
   const isRefundable = useCurrentTime(30_000) <= Date.parse(deadline);
-  return (
-    <Notice tone="warning">
-      {isRefundable
-        ? `ยกเลิกภายใน ${formatDateTime(deadline)} รับมัดจำคืนเข้ากระเป๋าเต็มจำนวน`
-        : 'เหลือไม่ถึง 2 ชั่วโมงก่อนเวลานัด หากยกเลิกจะไม่ได้รับมัดจำคืน หากต้องการเลื่อนนัด กรุณาแชทกับร้าน'}
+  return isRefundable ? (
+    <Notice tone="warning" title={`ยกเลิกภายใน ${formatDateTime(deadline)}`}>
+      รับมัดจำคืนเข้ากระเป๋าเต็มจำนวน
+    </Notice>
+  ) : (
+    <Notice tone="warning" title="เหลือไม่ถึง 2 ชั่วโมงก่อนเวลานัด">
+      {'หากยกเลิกจะไม่ได้รับมัดจำคืน\nหากต้องการเลื่อนนัด กรุณาแชทกับร้าน'}
     </Notice>
   );
 }

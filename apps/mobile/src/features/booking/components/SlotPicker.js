@@ -20,7 +20,7 @@ import { getErrorMessage } from '../../../lib/errors';
 import { useSlotsSubscription } from '../../../realtime/useSlotsSubscription';
 import { isSlotError } from '../statuses';
 import { DayStrip } from './DayStrip';
-import { TimeGrid } from './TimeGrid';
+import { TimeGrid, TimeGridSkeleton } from './TimeGrid';
 
 function SlotErrorNotice({ error }) {
   if (!isSlotError(error)) {
@@ -28,7 +28,7 @@ function SlotErrorNotice({ error }) {
   }
   return (
     <Notice tone="error" title={getErrorMessage(error)}>
-      เราอัปเดตเวลาว่างให้แล้ว กรุณาเลือกเวลาใหม่
+      อัปเดตเวลาว่างแล้ว กรุณาเลือกเวลาใหม่
     </Notice>
   );
 }
@@ -93,7 +93,7 @@ export function SlotPicker({
     <>
       <ScrollBody onRefresh={() => invalidateAvailability({ branchId: source.branchId })}>
         {children}
-        <QuerySection query={daysQuery}>
+        <QuerySection query={daysQuery} skeleton={<TimeGridSkeleton />}>
           {(days) => (
             <DayStrip
               days={days}
@@ -102,7 +102,11 @@ export function SlotPicker({
             />
           )}
         </QuerySection>
-        {day && <QuerySection query={slotsQuery}>{renderSlots}</QuerySection>}
+        {day && (
+          <QuerySection query={slotsQuery} skeleton={<TimeGridSkeleton />}>
+            {renderSlots}
+          </QuerySection>
+        )}
       </ScrollBody>
       <Footer>
         {!isErrorStale && !isSubmitting && <SlotErrorNotice error={error ?? slotTakenError} />}

@@ -7,21 +7,19 @@ export function StoreHeading({ store, title, subtitle, hasChevron }) {
     <Row gap="md">
       <StoreAvatar store={store} />
       <Stack grow>
-        <Text variant="strong">{title}</Text>
+        <Row>
+          <Text grow variant="strong">
+            {title}
+          </Text>
+          {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
+        </Row>
         <Text variant="caption">{subtitle}</Text>
       </Stack>
-      {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
     </Row>
   );
 }
 
 export function BookingHeading({ booking: { store, branch, serviceName } }) {
-  return (
-    <StoreHeading
-      hasChevron
-      store={store}
-      title={serviceName}
-      subtitle={joinParts(store.name, branch.name)}
-    />
-  );
+  const subtitle = joinParts(store.name, branch.name);
+  return <StoreHeading hasChevron store={store} title={serviceName} subtitle={subtitle} />;
 }

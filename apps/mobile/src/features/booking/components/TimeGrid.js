@@ -1,16 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Chip, Grid, Stack, Text } from '../../../components/ui';
 import { formatShortDate, formatTime, getHour, toDate } from '../../../lib/dates';
+import { colors, radii, sizes } from '../../../theme';
 
 const MIN_TILE_WIDTH = 72;
+const SKELETON_TILE_COUNT = 12;
+
+const PERIODS = [
+  { endHour: 12, label: 'ช่วงเช้า' },
+  { endHour: 17, label: 'ช่วงบ่าย' },
+  { endHour: 20, label: 'ช่วงเย็น' },
+  { endHour: 24, label: 'ช่วงค่ำ' },
+];
 
 function getPeriodLabel(start, businessDate) {
   if (toDate(start) !== businessDate) {
     return `หลังเที่ยงคืน (เข้าวันที่ ${formatShortDate(start)})`;
   }
-  if (getHour(start) < 12) {
-    return 'ช่วงเช้า';
-  }
-  return getHour(start) < 17 ? 'ช่วงบ่าย' : 'ช่วงเย็น';
+  return PERIODS.find(({ endHour }) => getHour(start) < endHour).label;
 }
 
 export function TimeGrid({ date, starts, value, onChange }) {
@@ -37,3 +45,21 @@ export function TimeGrid({ date, starts, value, onChange }) {
     </Stack>
   ));
 }
+
+export function TimeGridSkeleton() {
+  return (
+    <Grid accessible role="progressbar" aria-label="กำลังโหลด" minColumnWidth={MIN_TILE_WIDTH}>
+      {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
+        <View key={index} style={styles.skeletonTile} />
+      ))}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonTile: {
+    height: sizes.touchTarget,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+});

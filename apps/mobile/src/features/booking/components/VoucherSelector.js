@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useVouchersQuery } from '../../../api/loyalty';
 import { Icon, ListCard, ListRow, OptionSheet } from '../../../components/ui';
-import { formatShortDate } from '../../../lib/dates';
+import { REWARD_KINDS, formatVoucherValidity } from '../../loyalty/rewards';
 
 /** `value` is a voucher's code, or undefined for none. Shows nothing if there is no choice. */
 export function VoucherSelector({ storeId, value, onChange }) {
@@ -14,10 +14,11 @@ export function VoucherSelector({ storeId, value, onChange }) {
   }
 
   const selectedVoucher = vouchers.find((voucher) => voucher.code === value);
-  const options = vouchers.map(({ code, title, expiresAt }) => ({
-    value: code,
-    label: title,
-    detail: `ใช้ได้ถึง ${formatShortDate(expiresAt)}`,
+  const options = vouchers.map((voucher) => ({
+    value: voucher.code,
+    label: voucher.title,
+    detail: formatVoucherValidity(voucher),
+    icon: REWARD_KINDS[voucher.kind].icon,
   }));
   return (
     <>
@@ -32,7 +33,7 @@ export function VoucherSelector({ storeId, value, onChange }) {
       {isSheetOpen && (
         <OptionSheet
           title="เลือกคูปอง"
-          options={[...options, { value: undefined, label: 'ไม่ใช้คูปอง' }]}
+          options={[...options, { value: undefined, label: 'ไม่ใช้คูปอง', icon: 'close' }]}
           value={value}
           onChange={onChange}
           onClose={() => setIsSheetOpen(false)}

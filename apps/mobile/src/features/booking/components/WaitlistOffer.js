@@ -22,7 +22,9 @@ export function WaitlistOffer({ choice }) {
 
   return entry ? (
     <>
-      <Notice tone="success">เราจะแจ้งในแอปเมื่อมีเวลาว่าง ใครจองก่อนได้ก่อน</Notice>
+      <Notice tone="success" title="เราจะแจ้งในแอปเมื่อมีเวลาว่าง">
+        ใครจองก่อนได้ก่อน
+      </Notice>
       <ErrorNotice error={leaveMutation.error} />
       <Button
         needsNetwork

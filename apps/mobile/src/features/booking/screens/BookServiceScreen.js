@@ -1,20 +1,20 @@
-import { ListCard, ListRow, ScrollBody, Text } from '../../../components/ui';
-import { joinParts } from '../../../lib/text';
+import { ListCard, ScrollBody } from '../../../components/ui';
 import { BookingStep } from '../components/BookingStep';
-import { describeService, listBranchServices } from '../shopSelection';
+import { ServiceRow } from '../components/ServiceRow';
+import { StoreHeading } from '../components/StoreHeading';
+import { listBranchServices } from '../shopSelection';
 
 export function BookServiceScreen({ navigation, route }) {
   return (
     <BookingStep title="เลือกบริการ">
       {({ shop, branch }) => (
         <ScrollBody>
-          <Text variant="caption">{joinParts(shop.store.name, branch.name)}</Text>
+          <StoreHeading store={shop.store} title={shop.store.name} subtitle={branch.name} />
           <ListCard>
             {listBranchServices(shop, branch).map((service) => (
-              <ListRow
+              <ServiceRow
                 key={service.id}
-                title={service.name}
-                subtitle={describeService(service)}
+                service={service}
                 onPress={() =>
                   navigation.navigate('BookStaff', { ...route.params, serviceId: service.id })
                 }

@@ -1,7 +1,7 @@
-import { Avatar, ListCard, ListRow, ScrollBody, Text } from '../../../components/ui';
+import { Avatar, ListCard, ListRow, ScrollBody } from '../../../components/ui';
 import { ISO_WEEKDAYS, formatWeekday } from '../../../lib/dates';
-import { joinParts } from '../../../lib/text';
 import { BookingStep } from '../components/BookingStep';
+import { StoreHeading } from '../components/StoreHeading';
 import { ANY_STAFF_LABEL, describeService, listQualifiedStaff } from '../shopSelection';
 
 function describeDaysOff({ workingWeekdays }) {
@@ -18,7 +18,11 @@ export function BookStaffScreen({ navigation, route }) {
     <BookingStep title="เลือกผู้ให้บริการ">
       {({ shop, service }) => (
         <ScrollBody>
-          <Text variant="caption">{joinParts(service.name, describeService(service))}</Text>
+          <StoreHeading
+            store={shop.store}
+            title={service.name}
+            subtitle={describeService(service)}
+          />
           <ListCard>
             <ListRow
               title={ANY_STAFF_LABEL}

@@ -54,7 +54,9 @@ export function ChatThreadScreen({ route }) {
       <MessageList ref={listRef} query={query} rows={rows} ownSide={ownSide} userId={userId} />
       <Footer>
         {header?.store.isClosed ? (
-          <Notice tone="neutral">ร้านนี้เลิกให้บริการแล้ว จึงส่งข้อความใหม่ไม่ได้</Notice>
+          <Notice tone="neutral" title="ร้านนี้เลิกให้บริการแล้ว">
+            จึงส่งข้อความใหม่ไม่ได้
+          </Notice>
         ) : (
           <Composer thread={thread} onSend={handleSend} />
         )}

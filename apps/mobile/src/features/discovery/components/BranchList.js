@@ -2,16 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useComparisonSelection } from '../useComparisonSelection';
 import { BranchCard, SelectableBranchCard } from './BranchCard';
-import {
-  Button,
-  EmptyState,
-  Footer,
-  Notice,
-  QueryList,
-  Row,
-  SectionHeader,
-  Stack,
-} from '../../../components/ui';
+import { ComparisonFooter } from './ComparisonFooter';
+import { EmptyState, Notice, QueryList, SectionHeader } from '../../../components/ui';
 import { useOrigin } from '../../../state/origin';
 import { useIsSignedIn } from '../../../state/session';
 import { NextBookingCard } from '../../booking/components/NextBookingCard';
@@ -24,13 +16,14 @@ export function BranchList({ query, hasFilters, hasPositionError, onFiltersClear
 
   const header = (
     <>
-      {isSignedIn && !hasFilters && <NextBookingCard />}
+      {isSignedIn && !hasFilters && !branchIds && <NextBookingCard />}
       {hasPositionError && !hasOrigin && (
         <Notice
           icon="map-marker-off-outline"
+          title="เรายังไม่ทราบตำแหน่งของคุณ"
           action={{ label: 'พิมพ์ชื่อพื้นที่', onPress: onOriginPress }}
         >
-          เรายังไม่ทราบตำแหน่งของคุณ จึงเรียงร้านตามคะแนนรีวิว
+          จึงเรียงร้านตามคะแนนรีวิว
         </Notice>
       )}
       {branchIds ? (
@@ -55,7 +48,7 @@ export function BranchList({ query, hasFilters, hasPositionError, onFiltersClear
     <EmptyState
       icon="storefront-outline"
       title="ยังไม่มีร้านใกล้คุณ"
-      message="เป็นเจ้าของร้านอยู่ใช่ไหม เปิดรับจองได้ในไม่กี่นาที"
+      message={'เป็นเจ้าของร้านอยู่ใช่ไหม\nเปิดรับจองได้ในไม่กี่นาที'}
       action={{
         label: 'เปิดร้านของคุณ',
         onPress: () => navigation.navigate('Operator', { screen: 'CreateStore' }),
@@ -74,11 +67,6 @@ export function BranchList({ query, hasFilters, hasPositionError, onFiltersClear
       <BranchCard card={card} />
     );
 
-  function openComparison() {
-    navigation.navigate('Compare', { branchIds: branchIds.join(',') });
-    toggleSelecting();
-  }
-
   return (
     <>
       <QueryList
@@ -88,24 +76,7 @@ export function BranchList({ query, hasFilters, hasPositionError, onFiltersClear
         getKey={(card) => card.branchId}
         renderItem={renderCard}
       />
-      {branchIds && (
-        <Footer>
-          <Row>
-            <Button variant="text" label="ยกเลิก" onPress={toggleSelecting} />
-            <Stack grow>
-              <Button
-                label={
-                  branchIds.length < 2
-                    ? `เลือกอีก ${2 - branchIds.length} ร้าน`
-                    : `เปรียบเทียบ ${branchIds.length} ร้าน`
-                }
-                disabled={branchIds.length < 2}
-                onPress={openComparison}
-              />
-            </Stack>
-          </Row>
-        </Footer>
-      )}
+      {branchIds && <ComparisonFooter branchIds={branchIds} onClose={toggleSelecting} />}
     </>
   );
 }

@@ -15,7 +15,7 @@ function ShopCell({ branch }) {
   return (
     <>
       <StoreCover store={branch.store} iconSize={sizes.iconLarge} style={styles.cover} />
-      <Text variant="strong" color="heading" numberOfLines={3}>
+      <Text variant="label" color="heading" numberOfLines={3}>
         {branch.store.name}
       </Text>
       <Text variant="caption">{branch.branchName}</Text>

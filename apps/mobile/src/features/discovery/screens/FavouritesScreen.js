@@ -14,7 +14,7 @@ export function FavouritesScreen({ navigation }) {
           <EmptyState
             icon="heart-outline"
             title="ยังไม่มีร้านโปรด"
-            message="แตะรูปหัวใจที่ร้านที่ชอบ เพื่อกลับมาจองง่าย ๆ และรับข่าวโปรโมชัน"
+            message={'แตะรูปหัวใจของร้านที่ชอบ\nเพื่อจองซ้ำได้ง่ายและรับข่าวโปรโมชัน'}
             action={{
               label: 'ค้นหาร้าน',
               onPress: () => navigation.popTo('CustomerTabs', { screen: 'Home' }),

@@ -17,7 +17,7 @@ export function RedeemDialog({ account, reward, onClose }) {
   return (
     <ConfirmDialog
       title="แลกของรางวัลนี้?"
-      message="คุณจะได้คูปองที่ใช้ได้ภายใน 90 วัน แลกแล้วขอคืนแต้มไม่ได้"
+      message={'คุณจะได้คูปองที่ใช้ได้ภายใน 90 วัน\nแลกแล้วขอคืนแต้มไม่ได้'}
       confirmLabel={`ใช้ ${formatPoints(reward.costPoints)}`}
       mutation={mutation}
       onConfirm={() =>

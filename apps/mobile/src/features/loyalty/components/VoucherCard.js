@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { RewardIcon } from './RewardIcon';
 import { VoucherSheet } from './VoucherSheet';
-import { Icon, ListCard, ListRow } from '../../../components/ui';
+import { ListCard, ListRow, Pill } from '../../../components/ui';
 import { formatVoucherValidity } from '../rewards';
 
 export function VoucherCard({ voucher }) {
@@ -15,7 +15,7 @@ export function VoucherCard({ voucher }) {
           title={voucher.title}
           subtitle={formatVoucherValidity(voucher)}
           leading={<RewardIcon kind={voucher.kind} isAvailable={isActive} />}
-          trailing={isActive && <Icon name="qrcode" />}
+          trailing={isActive && <Pill icon="qrcode" label="ใช้" />}
           hasChevron={false}
           onPress={isActive ? () => setIsSheetOpen(true) : undefined}
         />

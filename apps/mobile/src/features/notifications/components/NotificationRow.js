@@ -13,7 +13,10 @@ export function NotificationRow({ notification, onPress }) {
   return (
     <Touchable aria-label={joinParts(isUnread && 'ยังไม่อ่าน', title, body, time)} onPress={onPress}>
       <Row gap="md" align="flex-start" style={styles.row}>
-        <Avatar icon={KINDS[kind].icon} tone={KINDS[kind].tone} />
+        <View>
+          <Avatar icon={KINDS[kind].icon} tone={KINDS[kind].tone} />
+          {isUnread && <View style={styles.unreadDot} />}
+        </View>
         <Stack grow>
           <Row align="baseline">
             <Text grow variant={isUnread ? 'strong' : 'body'}>
@@ -21,17 +24,9 @@ export function NotificationRow({ notification, onPress }) {
             </Text>
             <Text variant="caption">{time}</Text>
           </Row>
-          <Row align="flex-start">
-            <Text
-              grow
-              variant="caption"
-              color={isUnread ? 'text' : 'secondaryText'}
-              numberOfLines={4}
-            >
-              {body}
-            </Text>
-            <View style={[styles.dot, isUnread && styles.unreadDot]} />
-          </Row>
+          <Text variant="caption" color={isUnread ? 'text' : 'secondaryText'} numberOfLines={4}>
+            {body}
+          </Text>
         </Stack>
       </Row>
     </Touchable>
@@ -40,6 +35,13 @@ export function NotificationRow({ notification, onPress }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  dot: { width: spacing.md, height: spacing.md, marginTop: spacing.xs, borderRadius: radii.pill },
-  unreadDot: { backgroundColor: colors.primary },
+  unreadDot: {
+    position: 'absolute',
+    right: 0,
+    width: spacing.md,
+    height: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.error,
+    boxShadow: `0 0 0 2px ${colors.surface}`,
+  },
 });

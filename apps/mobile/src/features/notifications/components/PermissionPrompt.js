@@ -28,7 +28,7 @@ export function PermissionPrompt({ title, message, fallback = null }) {
           title="เครื่องนี้ปิดการแจ้งเตือนของตามนัดไว้"
           action={{ label: 'เปิดการตั้งค่า', onPress: openSettings }}
         >
-          เราจึงเตือนคุณได้เฉพาะบนหน้าจอของแอป หากต้องการให้เครื่องเตือนด้วย กรุณาอนุญาตในการตั้งค่า
+          เราจึงเตือนได้เฉพาะตอนเปิดแอปอยู่
         </Notice>
       );
     case 'unsupported':

@@ -18,7 +18,7 @@ export function ReminderPrompt({ onAddToCalendar }) {
           title="กันลืมนัดด้วยปฏิทินในเครื่อง"
           action={{ label: 'ตั้งเตือนในปฏิทิน', onPress: onAddToCalendar }}
         >
-          ปฏิทินจะเตือนล่วงหน้า 1 วัน และ 1 ชั่วโมง
+          เตือนล่วงหน้า 1 วัน และ 1 ชั่วโมง
         </Notice>
       }
     />

@@ -21,7 +21,7 @@ const BLOCKER_KINDS = {
   balance: {
     icon: 'wallet-outline',
     formatTitle: ({ amountSatang }) => `มีเงินเหลือ ${formatSatang(amountSatang)}`,
-    hint: 'แชทขอให้ร้านคืนเงิน หรือใช้ให้หมดก่อน',
+    hint: 'ใช้ให้หมด หรือแชทขอเงินคืน',
     openResolution: openChat,
   },
   pending_topup: {
@@ -33,7 +33,7 @@ const BLOCKER_KINDS = {
   active_booking: {
     icon: 'calendar-clock-outline',
     formatTitle: ({ count }) => `มีนัดค้างอยู่ ${count} รายการ`,
-    hint: 'ยกเลิก หรือใช้บริการให้เสร็จก่อน',
+    hint: 'ใช้บริการ หรือยกเลิกก่อน',
     openResolution: openBookings,
   },
   open_store: {

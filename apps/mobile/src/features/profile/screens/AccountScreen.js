@@ -29,7 +29,7 @@ export function AccountScreen({ navigation }) {
   const user = useUser();
   if (!user?.isProfileComplete) {
     return (
-      <GuestTab title={TITLE} icon="account-outline" message="เข้าสู่ระบบเพื่อจองคิว สะสมแต้ม หรือเปิดร้าน">
+      <GuestTab title={TITLE} icon="account-outline" message="เข้าสู่ระบบเพื่อจองคิวหรือเปิดร้าน">
         {informationLinks}
       </GuestTab>
     );

@@ -11,11 +11,12 @@ import { createTextSchema } from '../../../lib/validation';
 import { sizes } from '../../../theme';
 import { StarInput } from '../components/Stars';
 
+const MAX_TEXT_LENGTH = 500;
 const LABELS_BY_STARS = ['แตะดาวเพื่อให้คะแนน', 'ควรปรับปรุง', 'พอใช้', 'ดี', 'ดีมาก', 'ประทับใจมาก'];
 
 const schema = z.object({
   stars: z.number().min(1, 'กรุณาแตะดาวเพื่อให้คะแนน'),
-  text: createTextSchema(500),
+  text: createTextSchema(MAX_TEXT_LENGTH),
 });
 
 function ReviewForm({ booking }) {
@@ -46,7 +47,8 @@ function ReviewForm({ booking }) {
           control={form.control}
           name="text"
           label="เล่าให้คนอื่นฟัง (ไม่บังคับ)"
-          hint="ไม่เกิน 500 ตัวอักษร รีวิวและชื่อของคุณจะแสดงในหน้าร้าน"
+          placeholder="ชอบอะไร หรืออยากให้ร้านปรับอะไร"
+          hint={`ไม่เกิน ${MAX_TEXT_LENGTH} ตัวอักษร\nรีวิวและชื่อของคุณจะแสดงในหน้าร้าน`}
         />
       </Card>
     </FormBody>

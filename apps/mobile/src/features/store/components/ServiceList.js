@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, ListRow, RowGroup } from '../../../components/ui';
-import { describeService, listBranchServices } from '../../booking/shopSelection';
+import { ServiceRow } from '../../booking/components/ServiceRow';
+import { listBranchServices } from '../../booking/shopSelection';
 
 export function ServiceList({ shop, branch }) {
   const navigation = useNavigation();
@@ -12,10 +13,9 @@ export function ServiceList({ shop, branch }) {
   return (
     <RowGroup>
       {services.map((service) => (
-        <ListRow
+        <ServiceRow
           key={service.id}
-          title={service.name}
-          subtitle={describeService(service)}
+          service={service}
           trailing={
             <Button
               isCompact

@@ -4,16 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PromotionNotice } from './PromotionNotice';
 import { RatingSummary } from '../../../components/RatingSummary';
-import {
-  Icon,
-  OptionSheet,
-  Pill,
-  Row,
-  Stack,
-  Text,
-  TextLink,
-  Touchable,
-} from '../../../components/ui';
+import { Icon, OptionSheet, Pill, Row, Stack, Text, TextLink } from '../../../components/ui';
 import { formatDateTime, formatTime } from '../../../lib/dates';
 import { formatDistance } from '../../../lib/numbers';
 import { joinParts } from '../../../lib/text';
@@ -45,7 +36,7 @@ function BranchSelector({ branches, branch, onChange }) {
     detail: joinParts(formatDistance(distanceMeters), address),
   }));
   return (
-    <Row padding="md" style={styles.box}>
+    <Row padding="md" style={styles.branch}>
       <Icon name="map-marker-outline" />
       <Text grow variant="strong">
         {joinParts(branch.name, formatDistance(branch.distanceMeters))}
@@ -66,22 +57,8 @@ function BranchSelector({ branches, branch, onChange }) {
   );
 }
 
-function StoreAccountLink({ storeId }) {
-  const navigation = useNavigation();
-  return (
-    <Touchable style={styles.box} onPress={() => navigation.navigate('StoreAccount', { storeId })}>
-      <Row padding="md">
-        <Icon name="wallet-outline" />
-        <Text grow variant="strong">
-          กระเป๋าเงินและแต้ม
-        </Text>
-        <Icon name="chevron-right" color="secondaryText" />
-      </Row>
-    </Touchable>
-  );
-}
-
 export function ShopSummary({ shop, branch, onBranchChange }) {
+  const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
   return (
     <Stack gap="sm">
@@ -94,9 +71,16 @@ export function ShopSummary({ shop, branch, onBranchChange }) {
           <OpenStatus branch={branch} />
         </Row>
       </View>
+      <Row>
+        <TextLink
+          icon="wallet-outline"
+          trailingIcon="chevron-right"
+          label="กระเป๋าเงินและแต้ม"
+          onPress={() => navigation.navigate('StoreAccount', { storeId: shop.store.id })}
+        />
+      </Row>
       {isSignedIn && <NextBookingCard storeId={shop.store.id} />}
       <BranchSelector branches={shop.branches} branch={branch} onChange={onBranchChange} />
-      <StoreAccountLink storeId={shop.store.id} />
       {shop.promotions.map((promotion) => (
         <PromotionNotice key={promotion.id} promotion={promotion} />
       ))}
@@ -105,5 +89,5 @@ export function ShopSummary({ shop, branch, onBranchChange }) {
 }
 
 const styles = StyleSheet.create({
-  box: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.md },
+  branch: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.md },
 });

@@ -4,18 +4,23 @@ import { PhotoCarousel } from './PhotoCarousel';
 import { Avatar, ListRow, RowGroup } from '../../../components/ui';
 import { joinParts } from '../../../lib/text';
 import { radii, spacing } from '../../../theme';
+import { listBranchServices } from '../../booking/shopSelection';
 
 const PHOTO_STYLE = { width: 132, height: 132, borderRadius: radii.md };
 
-function StaffPortfolio({ staff, services }) {
-  const serviceNames = services
-    .filter(({ id }) => staff.serviceIds.includes(id))
-    .map(({ name }) => name);
+function describeStaffServices(staff, branchServices) {
+  const services = branchServices.filter(({ id }) => staff.serviceIds.includes(id));
+  return services.length > 1 && services.length === branchServices.length
+    ? 'ให้บริการทุกรายการ'
+    : joinParts(...services.map(({ name }) => name));
+}
+
+function StaffPortfolio({ staff, branchServices }) {
   return (
     <>
       <ListRow
         title={staff.name}
-        subtitle={joinParts(...serviceNames)}
+        subtitle={describeStaffServices(staff, branchServices)}
         leading={<Avatar name={staff.name} />}
       />
       {staff.photos.length > 0 && (
@@ -41,7 +46,11 @@ export function StaffPortfolios({ shop, branch }) {
   return (
     <RowGroup>
       {branchStaff.map((staff) => (
-        <StaffPortfolio key={staff.id} staff={staff} services={shop.services} />
+        <StaffPortfolio
+          key={staff.id}
+          staff={staff}
+          branchServices={listBranchServices(shop, branch)}
+        />
       ))}
     </RowGroup>
   );

@@ -5,7 +5,7 @@ import { DiscardDraftButton } from './DiscardDraftButton';
 import { HoldNotice } from './HoldNotice';
 import { SlipPicker } from './SlipPicker';
 import { TopupQuoteNotice } from './TopupQuoteNotice';
-import { TopupSuccess } from './TopupSuccess';
+import { TopupResult } from './TopupResult';
 import { TransferDetails } from './TransferDetails';
 import { useSubmitTopupMutation } from '../../../api/topups';
 import { Button, ErrorNotice, Footer, ScrollBody, SectionHeader } from '../../../components/ui';
@@ -52,9 +52,7 @@ export function TopupForm({ storeId, settings, hold }) {
   }
 
   if (mutation.isSuccess) {
-    return (
-      <TopupSuccess storeId={storeId} submittedEntry={mutation.data} hasHold={hold !== null} />
-    );
+    return <TopupResult storeId={storeId} submittedEntry={mutation.data} hasHold={hold !== null} />;
   }
   return (
     <>

@@ -8,7 +8,7 @@ export function TopupQuoteNotice({ storeId, amountBaht }) {
     const hasBonus = quote.bonusSatang > 0;
     return (
       <Notice tone={hasBonus ? 'success' : 'primary'} icon={hasBonus ? 'gift-outline' : undefined}>
-        {`โอน ${formatBaht(amountBaht)} ได้รับ ${formatSatang(quote.creditSatang)} เมื่อร้านอนุมัติสลิป`}
+        {`โอน ${formatBaht(amountBaht)} ได้รับ ${formatSatang(quote.creditSatang)} เมื่อร้านอนุมัติ`}
       </Notice>
     );
   }
