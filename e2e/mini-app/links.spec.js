@@ -107,6 +107,16 @@ test('a guest who books continues at the same step after LINE sign-in', async ({
   await expect(page.getByRole('button', { name: 'ช่างฝน' })).toBeVisible();
 });
 
+test('the root link restores operator mode', async ({ page, openApp, shop }) => {
+  await openApp('/account', shop.owner.login);
+  await page.getByRole('button', { name: shop.store.name }).tap();
+  await page.getByRole('tab', { name: 'สลิป' }).waitFor();
+
+  await openApp('/?lineAppVersion=15.0.0', shop.owner.login);
+
+  await expect(page.getByRole('tab', { name: 'สลิป' })).toBeVisible();
+});
+
 for (const unknownPath of ['/no/such/page', '/Operators', '/shops/1/unknown']) {
   test(`the unknown link ${unknownPath} opens Home`, async ({ page, openApp, siteUrl }) => {
     await openApp(unknownPath, 'customer');

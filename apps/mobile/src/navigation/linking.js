@@ -2,11 +2,13 @@ import { getStateFromPath } from '@react-navigation/native';
 import { createURL, getLinkingURL } from 'expo-linking';
 
 import { CUSTOMER_ROUTES, CUSTOMER_TABS } from './customerRoutes';
+import { useOperatorSelectionStore } from '../state/operatorSelection';
 
 export const HOME_STATE = {
   routes: [{ name: 'CustomerTabs', state: { routes: [{ name: 'Home' }] } }],
 };
 
+const ROOT_PATH = /^\/?(\?|$)/;
 const OPERATOR_PATH = /^\/?Operator(\/|$)/;
 const PARENT_PATH = /^\/?(shops|bookings)\/[^/?]+(?=\/[^?])/;
 
@@ -35,6 +37,14 @@ function parseCustomerPath(path, config) {
   return { routes: [tabsRoute, parentRoute, route] };
 }
 
+function parsePath(path, config) {
+  // LINE opens the mini-app at its root, which restores the last mode, as a phone's launch does.
+  if (ROOT_PATH.test(path) && useOperatorSelectionStore.getState().isOperatorMode) {
+    return parseOperatorPath('/Operator');
+  }
+  return OPERATOR_PATH.test(path) ? parseOperatorPath(path) : parseCustomerPath(path, config);
+}
+
 export const linking = {
   prefixes: [createURL('/'), 'tamnat://'],
   // The default drops the link if the phone takes more than 150 ms to report it.
@@ -48,6 +58,5 @@ export const linking = {
       ...mapPathsByName(CUSTOMER_ROUTES),
     },
   },
-  getStateFromPath: (path, config) =>
-    OPERATOR_PATH.test(path) ? parseOperatorPath(path) : parseCustomerPath(path, config),
+  getStateFromPath: parsePath,
 };
