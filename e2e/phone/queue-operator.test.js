@@ -1,11 +1,18 @@
+import { LIVE_REFETCH_INTERVAL_MS } from '@tamnat/mobile/src/api/queries';
 import { screen } from '@testing-library/react-native';
 
 import { createBooking, createShop, createUser } from '../support/factories';
-import { checkInBooking, createBookedShop } from '../support/frontDesk';
+import {
+  checkInBooking,
+  createBookedShop,
+  createGuestBooking,
+  createStaff,
+} from '../support/frontDesk';
 import { parseTime } from '../support/server';
-import { fillField, pressButton } from './support/actions';
+import { fillField, pressButton, pressRadio } from './support/actions';
 import { launchApp, server, setTime } from './support/app';
 import { setOnline } from './support/device';
+import { createBranch } from './support/storeTab';
 
 const openQueue = ({ owner }) => launchApp({ user: owner, isOperatorMode: true });
 
@@ -13,6 +20,14 @@ async function addWalkIn(name) {
   await pressButton('เพิ่มคิว');
   await fillField('ชื่อลูกค้า', name);
   await pressButton('เพิ่มเข้าคิว');
+}
+
+async function openOverdueEntries() {
+  const { shop, booking } = await createBookedShop(server);
+  await checkInBooking(shop, booking);
+  await setTime(parseTime('10:00', '2027-01-16'));
+  openQueue(shop);
+  await pressButton('ดูคิวค้าง');
 }
 
 test('a store without a branch shows the setup checklist', async () => {
@@ -84,15 +99,49 @@ test('a no-show forfeits the deposit that its confirmation states', async () => 
 });
 
 test('an entry left waiting yesterday offers checkout instead of Call', async () => {
-  const { shop, booking } = await createBookedShop(server);
-  await checkInBooking(shop, booking);
-  await setTime(parseTime('10:00', '2027-01-16'));
-  openQueue(shop);
-
-  await pressButton('ดูคิวค้าง');
+  await openOverdueEntries();
 
   expect(await screen.findByRole('button', { name: 'เสร็จสิ้นและคิดเงิน' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'เรียกคิว' })).not.toBeOnTheScreen();
+});
+
+test('the details of an entry left waiting yesterday do not offer Call', async () => {
+  await openOverdueEntries();
+
+  await pressButton(/เมื่อวาน 14:00/);
+
+  await screen.findByText('แชทกับลูกค้า');
+  expect(screen.queryByRole('button', { name: 'เรียกคิว' })).not.toBeOnTheScreen();
+});
+
+test('a queue left open overnight advances to the next business date', async () => {
+  const { shop, booking } = await createBookedShop(server);
+  await checkInBooking(shop, booking);
+  await createGuestBooking(shop, { start: parseTime('11:00', '2027-01-16') });
+  openQueue(shop);
+  await screen.findByLabelText('รอคิว 1 คิว');
+
+  await setTime(parseTime('08:00', '2027-01-16'));
+
+  const pollOptions = { timeout: 2 * LIVE_REFETCH_INTERVAL_MS };
+  expect(await screen.findByText('11:00 · ตัดผม · ช่างฝน', {}, pollOptions)).toBeOnTheScreen();
+  expect(screen.getByText('มี 1 คิวค้างจากวันก่อน')).toBeOnTheScreen();
+});
+
+test("choosing another branch shows that branch's queue", async () => {
+  const { shop } = await createBookedShop(server);
+  // The default branch is the one created first.
+  await setTime(parseTime('09:01'));
+  const otherBranchShop = { ...shop, branch: await createBranch(shop, 'สาขาอารีย์') };
+  await createStaff(otherBranchShop, 'ช่างเอก');
+  await createGuestBooking(otherBranchShop, { start: parseTime('11:00') });
+  openQueue(shop);
+
+  await pressButton('สาขาทองหล่อ');
+  await pressRadio('สาขาอารีย์');
+
+  expect(await screen.findByText('คุณสมใจ')).toBeOnTheScreen();
+  expect(screen.queryByText('คุณมะลิ')).not.toBeOnTheScreen();
 });
 
 test('a walk-in waits from the current minute', async () => {

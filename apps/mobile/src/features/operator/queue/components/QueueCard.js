@@ -4,12 +4,6 @@ import { EntryCard } from '../../schedule/components/EntryCard';
 import { EntryLink } from '../../schedule/components/EntrySummary';
 import { QueueButtons } from '../../schedule/components/QueueButtons';
 
-// Calling an entry of an earlier day would alert a customer who has long gone home.
-const omitCallAction = (entry) => ({
-  ...entry,
-  actions: entry.actions.filter((action) => action !== 'call'),
-});
-
 export function QueueCard({ entry, isOverdue, hasEntryAhead, onOpen }) {
   if (!isBookingActive(entry)) {
     return (
@@ -21,7 +15,8 @@ export function QueueCard({ entry, isOverdue, hasEntryAhead, onOpen }) {
   return (
     <EntryCard entry={entry} hasDate={isOverdue} onOpen={onOpen}>
       <QueueButtons
-        entry={isOverdue ? omitCallAction(entry) : entry}
+        entry={entry}
+        isOverdue={isOverdue}
         hasEntryAhead={hasEntryAhead}
         onOpen={onOpen}
       />

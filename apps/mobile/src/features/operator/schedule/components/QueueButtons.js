@@ -55,10 +55,12 @@ function SlipButton({ customerId }) {
  * The next steps of `entry` through the queue. `hasEntryAhead` makes Call less prominent.
  * `onOpen` receives a `BookingOverlay` name.
  */
-export function QueueButtons({ entry, hasEntryAhead, onOpen }) {
+export function QueueButtons({ entry, isOverdue, hasEntryAhead, onOpen }) {
   const { actions } = entry;
   const customerName = formatCustomerName(entry.customerName);
   const isCalled = entry.status === 'called';
+  // Calling an entry of an earlier day would alert a customer who has left.
+  const canCall = actions.includes('call') && !isOverdue;
   return (
     <Row wrap>
       {actions.includes('pay_deposit') && <SlipButton customerId={entry.customerId} />}
@@ -70,7 +72,7 @@ export function QueueButtons({ entry, hasEntryAhead, onOpen }) {
           describeResult={({ queueNo }) => `${customerName} ได้คิวที่ ${queueNo}`}
         />
       )}
-      {actions.includes('call') && (
+      {canCall && (
         <TransitionButton
           entry={entry}
           action="call"
@@ -80,7 +82,7 @@ export function QueueButtons({ entry, hasEntryAhead, onOpen }) {
           describeResult={({ queueNo }) => `เรียกคิวที่ ${queueNo} ${customerName} แล้ว`}
         />
       )}
-      {actions.includes('complete') && !actions.includes('call') && (
+      {actions.includes('complete') && !canCall && (
         <RowButton
           needsNetwork
           variant={isCalled ? 'primary' : 'outline'}

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useOperatorBookingQuery } from '../../../../api/schedule';
 import { Footer, ListCard, QueryBody, QueryScreen } from '../../../../components/ui';
 import { ReceiptCard } from '../../../booking/components/ReceiptCard';
+import { findById } from '../../workplace/catalog';
+import { useWorkplace } from '../../workplace/useWorkplace';
 import { BookingMenu, hasMenuRows } from '../components/BookingMenu';
 import { BookingNotices } from '../components/BookingNotices';
 import { BookingOverlay } from '../components/BookingOverlay';
@@ -12,6 +14,8 @@ import { QueueButtons, hasQueueButtons } from '../components/QueueButtons';
 function OperatorBooking({ query }) {
   const [overlay, setOverlay] = useState(null);
   const booking = query.data;
+  const branch = findById(useWorkplace().branches, booking.branchId);
+  const isOverdue = booking.businessDate < branch?.businessDate;
   const openOverlay = (name) => setOverlay({ name, entry: booking });
   return (
     <>
@@ -27,7 +31,7 @@ function OperatorBooking({ query }) {
       </QueryBody>
       {hasQueueButtons(booking) && (
         <Footer>
-          <QueueButtons entry={booking} onOpen={openOverlay} />
+          <QueueButtons entry={booking} isOverdue={isOverdue} onOpen={openOverlay} />
         </Footer>
       )}
       <BookingOverlay value={overlay} onChange={setOverlay} />
