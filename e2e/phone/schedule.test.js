@@ -55,6 +55,15 @@ test('a closed date says that the shop is closed', async () => {
   expect(await screen.findByText('ร้านปิดในวันที่เลือก')).toBeOnTheScreen();
 });
 
+test("the schedule returns from another date to today's", async () => {
+  await openSchedule(await createShop(server));
+  await pressButton('วันถัดไป');
+
+  await pressButton('กลับไปวันนี้');
+
+  expect(await screen.findByText('ศุกร์ 15 ม.ค. 2570')).toBeOnTheScreen();
+});
+
 test('a phone booking for a customer found by number reaches their account', async () => {
   const { shop, customer } = await createBookedShop(server);
   await openSchedule(shop);
@@ -116,7 +125,7 @@ test('moving a booking out of time off resolves its conflict', async () => {
   const { shop } = await createBookedShop(server);
   await createTimeOff(shop, '13:00', '16:00');
   await openSchedule(shop);
-  await pressButton('ดูนัดที่ได้รับผลกระทบ');
+  await pressButton('ดูนัดที่ต้องเลื่อน');
 
   await pressButton('เลื่อนนัด');
   await pressRadio('16:00');

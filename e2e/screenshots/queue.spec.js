@@ -85,7 +85,7 @@ captureScreen('queue-error', async ({ page, openApp }) => {
 });
 
 captureScreen('queue-finished', async ({ page, openApp, server }) => {
-  const shop = await createShop(server);
+  const shop = await createShop(server, { branch: { name: 'สาขาศูนย์การค้าริมแม่น้ำเจ้าพระยา ชั้น 3' } });
   const customer = await createUser(server, 'น้ำผึ้งพระจันทร์ กตัญญูวงศ์ไพบูลย์');
   await createVisit(customer, shop, { start: parseTime('15:00'), paidSatang: 50_000 });
   await openApp(QUEUE_PATH, shop.owner.login);

@@ -33,7 +33,7 @@ captureScreen('schedule-one-staff-conflict', async ({ page, openApp, server }) =
   await createGuestBooking(shop, { guestName: 'แพร', start: parseTime('16:00') });
   await createTimeOff(shop, '15:00', '18:00');
   await openApp(SCHEDULE_PATH, shop.owner.login);
-  await waitForText(page, 'ดูนัดที่ได้รับผลกระทบ');
+  await waitForText(page, 'ดูนัดที่ต้องเลื่อน');
 });
 
 captureScreen('schedule-ten-staff-overnight', async ({ page, openApp, server }) => {

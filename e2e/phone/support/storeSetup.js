@@ -30,4 +30,4 @@ export async function selectHour(pickerName, hour) {
   await pressButton(`เลือก ${hour}:00 น.`);
 }
 
-export const findConflictsHeading = () => screen.findByRole('heading', { name: 'นัดที่ได้รับผลกระทบ' });
+export const findConflictsHeading = () => screen.findByRole('heading', { name: 'นัดที่ต้องเลื่อน' });

@@ -6,11 +6,18 @@ import { Touchable } from './Touchable';
 import { radii, sizes, spacing } from '../../theme';
 
 /** A small action that takes the room of one line of text, with a full-size touch target. */
-export function TextLink({ label, icon, trailingIcon, color = 'primary', ...props }) {
+export function TextLink({
+  label,
+  icon,
+  trailingIcon,
+  color = 'primary',
+  numberOfLines,
+  ...props
+}) {
   return (
     <Touchable aria-label={label} style={styles.link} {...props}>
       {icon && <Icon name={icon} color={color} size={sizes.iconSmall} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} numberOfLines={numberOfLines}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color={color} size={sizes.iconSmall} />}

@@ -6,7 +6,7 @@ export function FollowerNotice({ storeId }) {
   const { data } = useFollowerCountQuery(storeId);
   return (
     <Notice icon="heart-outline" title={data ? `ผู้ติดตาม ${formatNumber(data.count)} คน` : 'ผู้ติดตาม'}>
-      เมื่อโปรโมชันเริ่ม เราจะแจ้งลูกค้าที่กดหัวใจให้ร้านและเปิดรับการแจ้งเตือน
+      เราจะแจ้งลูกค้าที่กดหัวใจให้ร้านและเปิดการแจ้งเตือน เมื่อโปรโมชันเริ่ม
     </Notice>
   );
 }

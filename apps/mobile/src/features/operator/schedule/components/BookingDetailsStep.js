@@ -35,13 +35,13 @@ export function BookingDetailsStep({ form, mutation, onSubmit }) {
       submitLabel={isWalkIn ? 'เพิ่มเข้าคิว' : 'เลือกวันและเวลา'}
       onSubmit={onSubmit}
     >
+      {branches.length > 1 && (
+        <BranchFilter branches={branches} value={branchId} onChange={handleBranchChange} />
+      )}
       <SegmentedControl options={SOURCE_OPTIONS} value={source} onChange={setSource} />
       <Text variant="caption" align="center">
         {isWalkIn ? 'ได้เวลาว่างที่เร็วที่สุด' : 'ไม่เก็บมัดจำ'}
       </Text>
-      {branches.length > 1 && (
-        <BranchFilter branches={branches} value={branchId} onChange={handleBranchChange} />
-      )}
       <Card gap="lg">
         <CustomerFields form={form} />
       </Card>

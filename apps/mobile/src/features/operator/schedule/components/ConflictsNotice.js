@@ -16,7 +16,7 @@ export function ConflictsNotice({ branchId }) {
       icon="calendar-alert"
       title={`${hasNextPage ? 'มีมากกว่า' : 'มี'} ${entries.length} นัดที่ต้องเลื่อนหรือยกเลิก`}
       action={{
-        label: 'ดูนัดที่ได้รับผลกระทบ',
+        label: 'ดูนัดที่ต้องเลื่อน',
         onPress: () => navigation.navigate('Conflicts', { branchId }),
       }}
     />

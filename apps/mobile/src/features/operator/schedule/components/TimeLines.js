@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   line: { flex: 1, height: 1, backgroundColor: colors.outline },
-  currentLine: { marginLeft: -spacing.sm, height: 2, backgroundColor: colors.error },
+  currentLine: { marginLeft: -spacing.sm, opacity: 0.6, backgroundColor: colors.error },
   currentLabel: {
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,

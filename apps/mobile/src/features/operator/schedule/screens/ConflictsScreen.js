@@ -43,7 +43,7 @@ export function ConflictsScreen({ navigation, route }) {
   const query = useConflictsQuery(branchId);
   const [overlay, setOverlay] = useState(null);
   return (
-    <Screen title="นัดที่ได้รับผลกระทบ" updatedAt={query.dataUpdatedAt}>
+    <Screen title="นัดที่ต้องเลื่อน" updatedAt={query.dataUpdatedAt}>
       <QueryList
         query={query}
         header={

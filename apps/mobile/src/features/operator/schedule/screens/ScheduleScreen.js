@@ -11,6 +11,7 @@ import {
   ScrollBody,
   Stack,
   TabHeader,
+  TextLink,
 } from '../../../../components/ui';
 import { getHour, shiftDate } from '../../../../lib/dates';
 import { useSlotsSubscription } from '../../../../realtime/useSlotsSubscription';
@@ -62,13 +63,23 @@ function BranchSchedule({ branch }) {
 
   const selectDate = (newDate) => setOtherDate(newDate === today ? null : newDate);
   const addBooking = (params) => navigation.navigate('AddBooking', { date, ...params });
+  const todayButton = date !== today && (
+    <TextLink label="วันนี้" aria-label="กลับไปวันนี้" onPress={() => selectDate(today)} />
+  );
   return (
     <Screen
-      header={<BranchTabHeader title={TITLE} addLabel="เพิ่มนัด" onAddPress={addBooking} />}
+      header={
+        <BranchTabHeader
+          title={TITLE}
+          actions={todayButton}
+          addLabel="เพิ่มนัด"
+          onAddPress={addBooking}
+        />
+      }
       updatedAt={query.dataUpdatedAt}
     >
       <Stack gap="sm" style={styles.controls}>
-        <DateNavigator value={date} today={today} onChange={selectDate} />
+        <DateNavigator value={date} onChange={selectDate} />
         <ConflictsNotice branchId={branch.id} />
         <RefetchErrorNotice query={query} />
       </Stack>

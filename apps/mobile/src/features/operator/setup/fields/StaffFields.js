@@ -17,7 +17,7 @@ function BranchField({ control, branches, staffMember }) {
         icon="map-marker-outline"
         title={findById(branches, staffMember.branchId).name}
       >
-        หากย้ายสาขา ให้ปิดใช้งานที่นี่ แล้วเพิ่มเป็นผู้ให้บริการของสาขาใหม่
+        หากย้ายสาขา ให้ปิดใช้งานที่สาขานี้ แล้วเพิ่มชื่อที่สาขาใหม่
       </Notice>
     );
   }

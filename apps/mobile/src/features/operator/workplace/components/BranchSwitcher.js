@@ -9,12 +9,17 @@ export function BranchSwitcher() {
   const { storeId, branch, branches } = useWorkplace();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (branches.length === 1) {
-    return <Text variant="caption">{branch.name}</Text>;
+    return (
+      <Text variant="caption" numberOfLines={1}>
+        {branch.name}
+      </Text>
+    );
   }
   return (
     <>
       <TextLink
         label={branch.name}
+        numberOfLines={1}
         trailingIcon="chevron-down"
         onPress={() => setIsSheetOpen(true)}
       />

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Stack, Text } from '../../../../components/ui';
 
-/** A value above its label, one of four in a wrapping `Row`. `valueProps` go to the value's `Text`. */
+/** A value above its label, which shares the width of a wrapping `Row`. `valueProps` go to the value's `Text`. */
 export function Statistic({ label, value, spokenValue = value, ...valueProps }) {
   return (
     <Stack
@@ -21,5 +21,5 @@ export function Statistic({ label, value, spokenValue = value, ...valueProps }) 
 }
 
 const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, minWidth: '20%' },
+  statistic: { flexGrow: 1 },
 });
