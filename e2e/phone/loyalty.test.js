@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createShop, createUser } from '../support/factories';
 import { parseTime } from '../support/server';
@@ -76,6 +76,19 @@ describe('a customer with 80 points', () => {
 
     expect(await screen.findByLabelText('คุณมี 30 แต้ม')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'คูปองของฉัน' })).toHaveTextContent(/1 ใบ/);
+  });
+
+  test('returns to the rewards when the store fulfills the new voucher', async () => {
+    await createReward(shop, { title: 'เซรั่ม', kind: 'item', costPoints: 50 });
+    openStoreAccount('rewards');
+    await pressButton('แลก เซรั่ม');
+    await pressButton('ใช้ 50 แต้ม');
+    await screen.findByRole('img', { name: 'QR ของคูปอง' });
+    const [{ code }] = (await customer.get(`/me/stores/${shop.store.id}/vouchers`)).items;
+
+    await shop.owner.post(`/stores/${shop.store.id}/vouchers/${code}/fulfill`);
+
+    await waitFor(() => expect(screen.queryByText('แลกสำเร็จแล้ว')).not.toBeOnTheScreen());
   });
 
   test('sees a voucher as expired after 90 days', async () => {

@@ -1,18 +1,32 @@
+import { useEffect } from 'react';
+
 import { RewardIcon } from './RewardIcon';
 import { VoucherSheet } from './VoucherSheet';
-import { useRedeemRewardMutation } from '../../../api/loyalty';
+import { useRedeemRewardMutation, useVouchersQuery } from '../../../api/loyalty';
 import { ConfirmDialog, ListRow, SummaryRow } from '../../../components/ui';
 import { playSuccessHaptic } from '../../../lib/haptics';
 import { useRequestId } from '../../../lib/useRequestId';
 import { formatPoints } from '../points';
 import { formatBenefit } from '../rewards';
 
+/** Closes when the store accepts the voucher. */
+function NewVoucherSheet({ storeId, voucher, onClose }) {
+  const { data: inactiveVouchers } = useVouchersQuery(storeId, { isActive: false });
+  const isUsed = inactiveVouchers?.some(({ id }) => id === voucher.id);
+  useEffect(() => {
+    if (isUsed) {
+      onClose();
+    }
+  }, [isUsed, onClose]);
+  return <VoucherSheet title="แลกสำเร็จแล้ว" voucher={voucher} onClose={onClose} />;
+}
+
 /** Asks for confirmation, and then shows the new voucher. */
 export function RedeemDialog({ account, reward, onClose }) {
   const mutation = useRedeemRewardMutation(account.storeId);
   const requestId = useRequestId();
   if (mutation.isSuccess) {
-    return <VoucherSheet title="แลกสำเร็จแล้ว" voucher={mutation.data} onClose={onClose} />;
+    return <NewVoucherSheet storeId={account.storeId} voucher={mutation.data} onClose={onClose} />;
   }
   return (
     <ConfirmDialog
