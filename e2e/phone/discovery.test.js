@@ -1,11 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 
 import { createShop, createUser } from '../support/factories';
 import { parseTime } from '../support/server';
 import { fillField, pressButton, pressRadio, pressTab } from './support/actions';
 import { launchApp, server, setTime } from './support/app';
 import { device } from './support/device';
+import { waitForSocket } from './support/push';
 
 const SALON_NAME = 'ใบเตย แฮร์สตูดิโอ';
 const NAIL_SHOP_NAME = 'ร้านทำเล็บน้องฝน';
@@ -45,6 +47,20 @@ test('returning to the foreground sorts shops from the new position', async () =
   focusManager.setFocused(true);
 
   await waitFor(() => expect(listShopNames()).toEqual([NAIL_SHOP_NAME, SALON_NAME]));
+});
+
+test('returning to the foreground does not repeat a denied permission request', async () => {
+  const requestPermission = jest.spyOn(Location, 'requestForegroundPermissionsAsync');
+  device.position = null;
+  launchApp({ user: customer });
+  await screen.findByText('พิมพ์ชื่อพื้นที่');
+  focusManager.setFocused(false);
+  await setTime(parseTime('09:30'));
+
+  focusManager.setFocused(true);
+
+  await waitForSocket();
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test('a search finds part of a Thai name', async () => {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
 import { createShop, createUser } from '../support/factories';
 import { parseTime } from '../support/server';
@@ -47,9 +49,10 @@ captureScreen('home-map', async ({ page, openApp }) => {
 captureScreen('home-area-sheet', async ({ page, openApp }) => {
   await openApp('/', 'customer');
   await tapButton(page, 'กรุงเทพฯ');
+  // Filling the field during the opening animation would scroll the sheet's container.
+  await expect(page.getByText('เช่น ทองหล่อ')).toBeInViewport({ ratio: 1 });
   await page.getByLabel('พิมพ์เขต อำเภอ หรือจังหวัด').fill('บางก');
   await waitForText(page, 'บางกะปิ');
-  await page.getByLabel('พิมพ์เขต อำเภอ หรือจังหวัด').blur();
 });
 
 captureScreen('home-no-results', async ({ page, openApp }) => {
