@@ -118,3 +118,14 @@ test('a service that is deactivated during the summary is shown as unavailable',
 
   expect(await screen.findByText('รายการที่เลือกปิดรับจองแล้ว')).toBeOnTheScreen();
 });
+
+test('a link to a deactivated service leads to the shop', async () => {
+  const shop = await createShop(server);
+  await deactivateService(shop);
+  const query = `branchId=${shop.branch.id}&serviceId=${shop.service.id}`;
+  launchApp({ user: await createUser(server), path: `/shops/${shop.store.id}/book/time?${query}` });
+
+  await pressButton('ดูบริการของร้าน');
+
+  expect(await screen.findByRole('tab', { name: 'บริการ' })).toBeSelected();
+});

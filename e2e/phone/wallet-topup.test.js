@@ -183,7 +183,7 @@ test('resending after a lost response and a restart creates one top-up', async (
   expect((await customer.get(`/me/stores/${shop.store.id}/wallet-entries`)).items).toHaveLength(1);
 });
 
-test('a slip that is already pending is refused', async () => {
+test('a slip that is already pending is refused, and another is requested', async () => {
   await createTopup(server, customer, shop);
   openTopup();
   await pressRadio('฿500');
@@ -192,6 +192,7 @@ test('a slip that is already pending is refused', async () => {
   await pressButton('ส่งสลิป ฿500');
 
   expect(await screen.findByText(/สลิปนี้เคยส่งให้ร้านแล้ว/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'แนบสลิปใหม่' })).toBeEnabled();
 });
 
 test('an approved top-up of the shortfall confirms an unpaid hold', async () => {

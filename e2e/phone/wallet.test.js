@@ -85,7 +85,7 @@ describe('a 14:00 booking with a 100-baht deposit', () => {
     await pressButton('จ่าย ฿400');
 
     expect(await screen.findByText('จ่ายล่วงหน้าแล้ว')).toBeOnTheScreen();
-    expect(screen.queryByText('จ่ายล่วงหน้าจากกระเป๋า?')).not.toBeOnTheScreen();
+    expect(screen.queryByText('จ่ายล่วงหน้า?')).not.toBeOnTheScreen();
   });
 });
 

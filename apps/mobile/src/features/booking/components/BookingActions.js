@@ -17,30 +17,28 @@ function SecondaryButton(props) {
   return <Button isCompact variant="outline" style={style} {...props} />;
 }
 
+function getRebookingParams(booking) {
+  const { store, branchId, serviceId, staffId } = booking;
+  return {
+    storeId: store.id,
+    branchId,
+    serviceId,
+    ...(!booking.isAnyStaff && { staffId }),
+    ...(booking.cancellationCause === 'hold_expired' && { date: booking.businessDate }),
+  };
+}
+
 export function BookingActions({ booking }) {
   const navigation = useNavigation();
   const [dialogAction, setDialogAction] = useState(null);
   const closeDialog = () => setDialogAction(null);
-  const { id: bookingId, store, branchId, serviceId, actions } = booking;
+  const { id: bookingId, store, actions } = booking;
   const { data: account } = useStoreAccountQuery(store.id);
   const hasWallet = account?.acceptsTopups || account?.balanceSatang > 0;
 
   // The action can end under its dialog: the store changes the booking, or a response is lost.
   if (dialogAction && !actions.includes(dialogAction)) {
     closeDialog();
-  }
-
-  function handleBookAgainPress() {
-    const staffParams = booking.isAnyStaff ? {} : { staffId: booking.staffId };
-    const dateParams =
-      booking.cancellationCause === 'hold_expired' ? { date: booking.businessDate } : {};
-    navigation.navigate('BookTime', {
-      storeId: store.id,
-      branchId,
-      serviceId,
-      ...staffParams,
-      ...dateParams,
-    });
   }
 
   if (store.isClosed) {
@@ -61,9 +59,9 @@ export function BookingActions({ booking }) {
       {!isBookingActive(booking) && (
         <Button
           needsNetwork
-          variant={actions.includes('review') ? 'primary' : 'main'}
+          variant={actions.includes('review') ? 'outline' : 'main'}
           label="จองอีกครั้ง"
-          onPress={handleBookAgainPress}
+          onPress={() => navigation.navigate('BookTime', getRebookingParams(booking))}
         />
       )}
       <Row wrap align="stretch">

@@ -50,7 +50,11 @@ export function OutcomeNotice({ booking }) {
     );
   }
   if (booking.isMovedByStore && booking.status === 'confirmed') {
-    return <Notice title="ร้านปรับนัดนี้">หากไม่สะดวก คุณเลื่อนหรือยกเลิกได้โดยไม่เสียเงิน</Notice>;
+    return (
+      <Notice tone="warning" title="ร้านปรับนัดนี้">
+        คุณเลื่อนหรือยกเลิกได้โดยไม่เสียเงิน
+      </Notice>
+    );
   }
   return null;
 }

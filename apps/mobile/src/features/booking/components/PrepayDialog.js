@@ -11,7 +11,7 @@ export function PrepayDialog({ booking, account, onClose }) {
   const navigation = useNavigation();
   const mutation = useBookingActionMutation(booking, 'prepay');
   const requestId = useRequestId();
-  const hasEnoughBalance = account.balanceSatang >= booking.dueSatang;
+  const shortfallSatang = booking.dueSatang - account.balanceSatang;
 
   function handlePaid() {
     playSuccessHaptic();
@@ -19,24 +19,28 @@ export function PrepayDialog({ booking, account, onClose }) {
     onClose();
   }
 
-  function handleConfirm() {
-    if (hasEnoughBalance) {
-      mutation.mutate({ requestId }, { onSuccess: handlePaid });
-    } else {
-      onClose();
-      navigation.navigate('Topup', { storeId: account.storeId });
-    }
+  function openTopup() {
+    onClose();
+    navigation.navigate('Topup', { storeId: account.storeId });
   }
 
+  const dialogProps =
+    shortfallSatang > 0
+      ? {
+          title: 'ยอดในกระเป๋าไม่พอ',
+          message: `เติมเงินอีก ${formatSatang(shortfallSatang)}\nหรือจ่ายที่ร้านหลังใช้บริการก็ได้`,
+          confirmLabel: 'เติมเงิน',
+          onConfirm: openTopup,
+        }
+      : {
+          title: 'จ่ายล่วงหน้า?',
+          message: 'หากยกเลิกการจอง\nยอดนี้จะคืนเข้ากระเป๋าเต็มจำนวน',
+          confirmLabel: `จ่าย ${formatSatang(booking.dueSatang)}`,
+          onConfirm: () => mutation.mutate({ requestId }, { onSuccess: handlePaid }),
+        };
+
   return (
-    <ConfirmDialog
-      title={hasEnoughBalance ? 'จ่ายล่วงหน้าจากกระเป๋า?' : 'ยอดในกระเป๋าไม่พอ'}
-      message="หากยกเลิกการจอง ยอดที่จ่ายล่วงหน้าจะคืนเข้ากระเป๋าเต็มจำนวน"
-      confirmLabel={hasEnoughBalance ? `จ่าย ${formatSatang(booking.dueSatang)}` : 'เติมเงิน'}
-      mutation={mutation}
-      onConfirm={handleConfirm}
-      onClose={onClose}
-    >
+    <ConfirmDialog {...dialogProps} mutation={mutation} onClose={onClose}>
       <SummaryRow label="ยอดที่ต้องจ่าย" value={formatSatang(booking.dueSatang)} />
       <SummaryRow label="ยอดในกระเป๋า" value={formatSatang(account.balanceSatang)} />
     </ConfirmDialog>

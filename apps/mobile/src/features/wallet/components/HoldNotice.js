@@ -24,7 +24,7 @@ export function HoldNotice({ hold: { shortfallSatang, expiresAt } }) {
         icon="timer-sand"
         title={`มัดจำยังขาดอีก ${formatSatang(shortfallSatang)}`}
       >
-        หากร้านอนุมัติสลิปทัน การจองจะยืนยันเอง
+        หากร้านอนุมัติทัน การจองจะยืนยันเอง
       </Notice>
     </>
   );

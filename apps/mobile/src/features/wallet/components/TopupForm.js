@@ -30,6 +30,7 @@ export function TopupForm({ storeId, settings, hold }) {
   const requiredBaht = hold ? calculateRequiredBaht(hold.shortfallSatang) : undefined;
   const amountText = draft.amountText ?? `${requiredBaht ?? ''}`;
   const amountBaht = topupAmountSchema.safeParse(amountText).data;
+  const needsSlip = !draft.slip || mutation.error?.code === 'slip_duplicate';
 
   function handleSlipChange(slip) {
     mutation.reset();
@@ -78,11 +79,11 @@ export function TopupForm({ storeId, settings, hold }) {
       </ScrollBody>
       <Footer>
         <ErrorNotice error={mutation.error} />
-        {amountBaht && !draft.slip ? (
+        {amountBaht && needsSlip ? (
           <Button
             needsNetwork
             icon="image-plus-outline"
-            label="โอนแล้ว แนบสลิป"
+            label={draft.slip ? 'แนบสลิปใหม่' : 'โอนแล้ว แนบสลิป'}
             onPress={handleAttachPress}
           />
         ) : (

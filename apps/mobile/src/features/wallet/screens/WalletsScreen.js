@@ -39,6 +39,6 @@ export function WalletsScreen() {
   return useIsSignedIn() ? (
     <OwnWallets />
   ) : (
-    <GuestTab title={TITLE} icon="wallet-outline" message="เข้าสู่ระบบเพื่อดูยอดเงิน แต้ม และคูปองของคุณ" />
+    <GuestTab title={TITLE} icon="wallet-outline" message="เข้าสู่ระบบเพื่อดูยอดเงิน แต้ม และคูปอง" />
   );
 }
