@@ -68,5 +68,7 @@ def create_temporary_database() -> Iterator[str]:
 
 async def delete_all_rows(engine: AsyncEngine) -> None:
     async with engine.begin() as connection:
+        # Waits for the authenticated requests in progress, and blocks new ones.
+        await connection.exec_driver_sql("LOCK TABLE auth_sessions")
         for table in reversed(Table.metadata.sorted_tables):
             await connection.execute(table.delete())

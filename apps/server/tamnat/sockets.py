@@ -54,7 +54,7 @@ class SocketHandlers:
         try:
             token = parse_payload(Handshake, auth).token
             async with begin_transaction(self.context) as transaction:
-                principal = await authenticate_token(transaction, token)
+                principal = await authenticate_token(transaction, token, lock_session=True)
                 register_socket(transaction, socket_id=socket_id, session_id=principal.session_id)
         except Exception as error:
             error_code = convert_to_app_error(error).code.value

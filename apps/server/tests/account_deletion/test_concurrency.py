@@ -2,6 +2,7 @@ import asyncio
 from uuid import UUID, uuid4
 
 import pytest
+from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from tamnat.account_deletion.service import delete_personal_data
 from tamnat.account_deletion.store_closure import close_store
@@ -43,6 +44,15 @@ def send_during_closure(context, store):
         return await request_task
 
     return send_request
+
+
+async def test_handshake_during_deletion_is_refused_without_server_error(
+    connect_socket, customer_client, send_during_deletion, caplog
+):
+    with pytest.raises(SocketConnectionError):
+        await send_during_deletion(connect_socket(customer_client.token))
+
+    assert "IntegrityError" not in caplog.text
 
 
 async def test_store_message_sent_during_deletion_is_refused(
