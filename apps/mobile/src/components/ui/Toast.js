@@ -24,7 +24,7 @@ function ToastBar({ message, action }) {
       onDismiss={hideToast}
     >
       <Row gap="lg">
-        <Text grow color="onPrimary" numberOfLines={4}>
+        <Text grow color="onPrimary" numberOfLines={4} onPress={hideToast}>
           {message}
         </Text>
         {action && <TextLink label={action.label} color="action" onPress={handleActionPress} />}
