@@ -13,15 +13,7 @@ const TREE_SHAKING_ENV = {
 };
 
 function exportBundles(outputDirectory) {
-  // Without --clear, Metro's cache keeps the previous build's EXPO_PUBLIC_* values.
-  const options = [
-    '--platform',
-    'web',
-    '--clear',
-    '--source-maps',
-    '--output-dir',
-    outputDirectory,
-  ];
+  const options = ['--platform', 'web', '--source-maps', '--output-dir', outputDirectory];
   execFileSync('npx', ['expo', 'export', ...options], {
     env: { ...process.env, ...TREE_SHAKING_ENV },
     stdio: 'inherit',
