@@ -95,7 +95,7 @@ captureScreen('booking-no-show', async ({ page, openApp, server, seed }) => {
   await server.setClock(parseTime('14:31'));
   await seed.owner.post(`/bookings/${booking.id}/mark-no-show`);
   await openApp(`/bookings/${booking.id}`, 'customer');
-  await waitForText(page, 'มัดจำที่ไม่ได้คืน');
+  await waitForText(page, 'มัดจำที่ไม่คืน');
 });
 
 captureScreen('booking-cancelled-by-store', async ({ page, openApp, seed }) => {

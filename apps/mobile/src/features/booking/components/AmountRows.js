@@ -26,7 +26,7 @@ export function BookingAmountRows({ booking }) {
     return (
       <>
         <AmountRow label="คืนเข้ากระเป๋าแล้ว" satang={booking.refundedSatang} valueColor="success" />
-        <AmountRow label="มัดจำที่ไม่ได้คืน" satang={booking.forfeitedSatang} valueColor="error" />
+        <AmountRow label="มัดจำที่ไม่คืน" satang={booking.forfeitedSatang} valueColor="error" />
       </>
     );
   }
