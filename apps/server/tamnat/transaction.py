@@ -2,7 +2,7 @@
 
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import cache, partial
@@ -80,7 +80,7 @@ class Transaction:
             raise NotFoundError(model.__name__, primary_key)
         return row
 
-    async def lock_row(self, model: type[RowT], primary_key: object) -> RowT:
+    async def lock_optional_row(self, model: type[RowT], primary_key: object) -> RowT | None:
         """Takes `FOR NO KEY UPDATE` on a row, and returns its latest committed state.
 
         Locks are taken in one order: session, store, branch, store customer, user, booking, wallet,
@@ -88,15 +88,20 @@ class Transaction:
         """
         params = build_key_params(primary_key)
         row: RowT | None = await self.session.scalar(build_lock_query(model), params)
+        if row is not None:
+            self.locked_rows.append(row)
+        return row
+
+    async def lock_row(self, model: type[RowT], primary_key: object) -> RowT:
+        row = await self.lock_optional_row(model, primary_key)
         if row is None:
             raise NotFoundError(model.__name__, primary_key)
-        self.locked_rows.append(row)
         return row
 
     async def lock_or_insert_row(self, model: type[RowT], primary_key: NamedTuple) -> RowT:
         """Like `lock_row`, but first inserts a missing row with its default values."""
-        with suppress(NotFoundError):
-            return await self.lock_row(model, primary_key)
+        if row := await self.lock_optional_row(model, primary_key):
+            return row
         values = model(**primary_key._asdict()).model_dump()
         await self.session.exec(insert(model).values(values).on_conflict_do_nothing())
         return await self.lock_row(model, primary_key)

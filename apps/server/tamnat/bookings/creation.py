@@ -2,15 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam
-from sqlmodel import select
-
 from tamnat.accounts.models import User
 from tamnat.accounts.service import require_complete_profile
 from tamnat.bookings.availability import CUSTOMER_NOTICE, SlotQuery, lock_branch_with_service
 from tamnat.bookings.deadlines import HOLD_DURATION, REFUND_CUTOFF
 from tamnat.bookings.events import emit_queue_updates
-from tamnat.bookings.models import IS_ACTIVE, Booking, BookingStatus
+from tamnat.bookings.models import Booking, BookingStatus
 from tamnat.bookings.notifications import notify_operators
 from tamnat.bookings.payments import NEW_BOOKING_TITLE, debit_deposit
 from tamnat.bookings.placement import (
@@ -18,6 +15,7 @@ from tamnat.bookings.placement import (
     find_slot_placement,
     select_least_booked_staff,
 )
+from tamnat.bookings.prior_bookings import PriorBookings, load_prior_bookings
 from tamnat.bookings.schemas import (
     BookingCreate,
     BookingQuote,
@@ -28,7 +26,6 @@ from tamnat.bookings.schemas import (
 from tamnat.bookings.views import DetailRow, build_booking_read, get_booking_read
 from tamnat.catalog.models import Service
 from tamnat.catalog.service import get_service
-from tamnat.errors import ConflictError, ErrorCode, InvalidInputError
 from tamnat.loyalty.models import Voucher
 from tamnat.loyalty.rules import calculate_discount_satang
 from tamnat.loyalty.vouchers import consume_voucher, get_discount_voucher
@@ -37,26 +34,8 @@ from tamnat.stores.customers import CustomerKey, register_customer
 from tamnat.stores.models import Branch, Store
 from tamnat.stores.service import get_store
 from tamnat.transaction import Transaction
-from tamnat.wallet.service import check_expected_amount, get_balance_satang, lock_wallet
-
-MAX_ACTIVE_BOOKING_COUNT = 10
-
-REQUEST_QUERY = select(Booking.id).where(
-    Booking.created_by_id == bindparam("user_id"), Booking.request_id == bindparam("request_id")
-)
-ACTIVE_STATUSES_QUERY = select(Booking.status).where(
-    Booking.store_id == bindparam("store_id"),
-    Booking.customer_id == bindparam("customer_id"),
-    IS_ACTIVE,
-)
-
-
-async def find_booking_id_by_request(
-    transaction: Transaction, user_id: UUID, request_id: UUID
-) -> UUID | None:
-    """Call it under the branch's lock, so that a simultaneous repeat has already committed."""
-    params = {"user_id": user_id, "request_id": request_id}
-    return (await transaction.session.exec(REQUEST_QUERY, params=params)).first()
+from tamnat.wallet.models import Wallet
+from tamnat.wallet.service import check_expected_amount, get_balance_satang
 
 
 def build_booking(
@@ -115,14 +94,18 @@ async def create_booking(
     store, branch, service = await lock_branch_with_service(
         transaction, body.branch_id, body.service_id
     )
-    if existing_id := await find_booking_id_by_request(transaction, customer.id, body.request_id):
-        return await get_booking_read(transaction, existing_id)
+    key = CustomerKey(branch.store_id, customer.id)
+    await register_customer(transaction, key)
+    prior_bookings = await load_prior_bookings(
+        transaction, key, user_id=customer.id, request_id=body.request_id
+    )
+    if prior_bookings.repeated_booking_id:
+        return await get_booking_read(transaction, prior_bookings.repeated_booking_id)
 
     query = SlotQuery.from_service(branch, service, body.staff_id, CUSTOMER_NOTICE)
     placement = await find_slot_placement(transaction, query, body.start)
     staff = await select_least_booked_staff(transaction, placement)
 
-    key = CustomerKey(branch.store_id, customer.id)
     voucher = await find_voucher(transaction, key, body.voucher_code)
     terms = calculate_terms(store, service, voucher)
     check_expected_amount("price_satang", body.expected_price_satang, terms.price_satang)
@@ -138,7 +121,7 @@ async def create_booking(
     booking.discount_satang = terms.discount_satang
     booking.deposit_satang = terms.deposit_satang
     await apply_placement(transaction, booking, placement)
-    await insert_customer_booking(transaction, key, booking)
+    await insert_customer_booking(transaction, key, booking, prior_bookings)
 
     await emit_queue_updates(transaction, booking)
     if booking.status == BookingStatus.CONFIRMED:
@@ -148,33 +131,19 @@ async def create_booking(
 
 
 async def insert_customer_booking(
-    transaction: Transaction, key: CustomerKey, booking: Booking
+    transaction: Transaction, key: CustomerKey, booking: Booking, prior_bookings: PriorBookings
 ) -> None:
     """Debits the deposit, or stores `booking` as a hold if the balance is insufficient."""
-    await register_customer(transaction, key)
-    wallet = await lock_wallet(transaction, key) if booking.deposit_satang else None
-    if wallet and wallet.balance_satang < booking.deposit_satang:
+    wallet = await transaction.lock_optional_row(Wallet, key) if booking.deposit_satang else None
+    if wallet and wallet.balance_satang >= booking.deposit_satang:
+        booking.is_deposit_paid = True
+    elif booking.deposit_satang:
         booking.status = BookingStatus.PENDING_DEPOSIT
         booking.hold_expires_at = transaction.now + HOLD_DURATION
-    elif wallet:
-        booking.is_deposit_paid = True
 
-    await check_customer_limits(transaction, key, booking.status)
+    prior_bookings.check_limits(booking.status)
     if booking.voucher_id:
         await consume_voucher(transaction, booking.voucher_id)
     await transaction.insert_row(booking)
     if wallet and booking.is_deposit_paid:
         await debit_deposit(transaction, wallet, booking)
-
-
-async def check_customer_limits(
-    transaction: Transaction, key: CustomerKey, new_status: BookingStatus
-) -> None:
-    statuses = (await transaction.session.exec(ACTIVE_STATUSES_QUERY, params=key._asdict())).all()
-    if len(statuses) >= MAX_ACTIVE_BOOKING_COUNT:
-        message = f"the limit is {MAX_ACTIVE_BOOKING_COUNT} active bookings per customer and store"
-        raise InvalidInputError(ErrorCode.BOOKING_LIMIT_REACHED, message)
-    if new_status == BookingStatus.PENDING_DEPOSIT and new_status in statuses:
-        raise ConflictError(
-            ErrorCode.HOLD_EXISTS, "the limit is 1 unpaid hold per customer and store"
-        )

@@ -22,7 +22,7 @@ from tamnat.stores.customers import CustomerKey
 from tamnat.stores.models import Store
 from tamnat.stores.service import get_store
 from tamnat.transaction import Transaction
-from tamnat.wallet.models import WalletEntryType
+from tamnat.wallet.models import Wallet, WalletEntryType
 from tamnat.wallet.service import check_expected_amount, get_balance_satang, lock_wallet
 
 
@@ -106,6 +106,8 @@ async def complete_booking(
     apply_action(booking, BookingAction.COMPLETE, transaction.now)
 
     store = await get_store(transaction, booking.store_id)
+    key = booking.customer_key
+    wallet = await lock_wallet(transaction, key) if key else None
     voucher = await find_checkout_voucher(transaction, booking, body.voucher_code)
     quote = await build_quote(transaction, store, booking, voucher, body.final_price_satang)
     check_payment(booking, quote, body)
@@ -129,9 +131,9 @@ async def complete_booking(
         at=transaction.now,
     )
     transaction.session.add(receipt)
-    if booking.customer_key:
-        await settle_wallet(transaction, booking.customer_key, booking, receipt)
-        await credit_membership(transaction, store, booking.customer_key, booking, receipt)
+    if key and wallet:
+        await settle_wallet(transaction, wallet, booking, receipt)
+        await credit_membership(transaction, store, key, booking, receipt)
     if voucher and booking.voucher_id is None:
         await consume_voucher(transaction, voucher.id)
         booking.voucher_id = voucher.id
@@ -143,13 +145,12 @@ async def complete_booking(
 
 
 async def settle_wallet(
-    transaction: Transaction, key: CustomerKey, booking: Booking, receipt: Receipt
+    transaction: Transaction, wallet: Wallet, booking: Booking, receipt: Receipt
 ) -> None:
     amount_satang = receipt.overpaid_satang - receipt.wallet_satang
     if amount_satang == 0:
         return
     entry_type = WalletEntryType.REFUND if amount_satang > 0 else WalletEntryType.PAYMENT
-    wallet = await lock_wallet(transaction, key)
     await create_booking_entry(
         transaction, wallet, booking, entry_type, amount_satang, operator_id=receipt.operator_id
     )

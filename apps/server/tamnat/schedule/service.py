@@ -2,16 +2,13 @@ from datetime import date
 from uuid import UUID
 
 from tamnat.bookings.availability import OPERATOR_NOTICE, SlotQuery, lock_branch_with_service
-from tamnat.bookings.creation import (
-    build_booking,
-    check_customer_limits,
-    find_booking_id_by_request,
-)
+from tamnat.bookings.creation import build_booking
 from tamnat.bookings.events import emit_queue_updates
 from tamnat.bookings.models import BookingSource, BookingStatus
 from tamnat.bookings.notifications import notify_customer, notify_operators
 from tamnat.bookings.payments import NEW_BOOKING_TITLE
 from tamnat.bookings.placement import apply_placement, find_earliest_placement, find_slot_placement
+from tamnat.bookings.prior_bookings import load_prior_bookings
 from tamnat.catalog.listing import list_staff
 from tamnat.catalog.schemas import TimeOffRead
 from tamnat.catalog.time_off import list_time_off
@@ -59,13 +56,16 @@ async def create_operator_booking(
     _, branch, service = await lock_branch_with_service(
         transaction, access.branch.id, body.service_id
     )
-    if existing_id := await find_booking_id_by_request(transaction, operator_id, body.request_id):
-        return existing_id
-    if body.customer_id is not None:
-        key = CustomerKey(branch.store_id, body.customer_id)
+    key = CustomerKey(branch.store_id, body.customer_id) if body.customer_id else None
+    if key:
         customer = await lock_customer(transaction, key)
         customer.last_active_at = transaction.now
-        await check_customer_limits(transaction, key, BookingStatus.CONFIRMED)
+    prior_bookings = await load_prior_bookings(
+        transaction, key, user_id=operator_id, request_id=body.request_id
+    )
+    if prior_bookings.repeated_booking_id:
+        return prior_bookings.repeated_booking_id
+    prior_bookings.check_limits(BookingStatus.CONFIRMED)
 
     query = SlotQuery.from_service(branch, service, body.staff_id, OPERATOR_NOTICE)
     if body.start is None:

@@ -1,4 +1,4 @@
-"""Who operates a store. Roles are read on every request and event, so revocation is immediate."""
+"""Who operates a store. Roles are read on every request, so revocation is immediate."""
 
 from dataclasses import dataclass
 from typing import Annotated
@@ -14,10 +14,7 @@ from tamnat.stores.models import Branch, Role, StaffRole
 from tamnat.stores.service import get_branch
 from tamnat.transaction import RequestTransaction, Transaction
 
-OPERATOR_QUERY = select(StaffRole).where(
-    StaffRole.store_id == bindparam("store_id"), StaffRole.user_id == bindparam("user_id")
-)
-OPERATOR_IDS_QUERY = select(StaffRole.user_id).where(StaffRole.store_id == bindparam("store_id"))
+OPERATORS_QUERY = select(StaffRole).where(StaffRole.store_id == bindparam("store_id"))
 
 
 @dataclass(frozen=True)
@@ -26,20 +23,28 @@ class BranchAccess:
     operator: StaffRole
 
 
+def get_operator_id_cache(transaction: Transaction) -> dict[UUID, list[UUID]]:
+    """By store id. A transaction often checks access, emits an event and sends a notification."""
+    cache: dict[UUID, list[UUID]] = transaction.session.info.setdefault("operator_ids", {})
+    return cache
+
+
+async def load_operators(transaction: Transaction, store_id: UUID) -> dict[UUID, StaffRole]:
+    rows = await transaction.session.exec(OPERATORS_QUERY, params={"store_id": store_id})
+    operators_by_user_id = {operator.user_id: operator for operator in rows}
+    get_operator_id_cache(transaction)[store_id] = list(operators_by_user_id)
+    return operators_by_user_id
+
+
 async def find_operator(
     transaction: Transaction, *, store_id: UUID, user_id: UUID
 ) -> StaffRole | None:
-    params = {"store_id": store_id, "user_id": user_id}
-    return (await transaction.session.exec(OPERATOR_QUERY, params=params)).first()
+    return (await load_operators(transaction, store_id)).get(user_id)
 
 
 async def list_operator_ids(transaction: Transaction, store_id: UUID) -> list[UUID]:
-    """Queries once per transaction, which often sends both an event and a notification."""
-    ids_by_store_id = transaction.session.info.setdefault("operator_ids", {})
-    if store_id not in ids_by_store_id:
-        rows = await transaction.session.exec(OPERATOR_IDS_QUERY, params={"store_id": store_id})
-        ids_by_store_id[store_id] = rows.all()
-    return list(ids_by_store_id[store_id])
+    cached_ids = get_operator_id_cache(transaction).get(store_id)
+    return list(cached_ids or await load_operators(transaction, store_id))
 
 
 async def require_operator(
