@@ -65,6 +65,8 @@ async def authenticate_token(
 
 async def revoke_sessions(transaction: Transaction, condition: ColumnElement[bool]) -> None:
     """Deletes the sessions that match `condition`, and closes their sockets."""
+    # Waits for a handshake in progress, so that its socket is closed too.
+    await transaction.session.exec(select(AuthSession.id).where(condition).with_for_update())
     socket_ids = await transaction.session.exec(
         select(SocketConnection.socket_id).join(AuthSession).where(condition)
     )

@@ -1,10 +1,13 @@
+import asyncio
 from datetime import timedelta
 from unittest.mock import AsyncMock
 
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
-from tests.helpers import get_error, wait_until
+from tamnat.accounts.sessions import authenticate_token, register_socket
+from tamnat.transaction import begin_transaction
+from tests.helpers import get_error, wait_for_blocked_query, wait_until
 
 
 async def test_request_without_token_is_refused(anonymous_client):
@@ -30,6 +33,21 @@ async def test_sign_out_closes_socket(customer_client, connect_socket):
 
     await wait_until(lambda: not socket.connected)
     assert socket.namespaces == {}
+
+
+async def test_sign_out_closes_socket_whose_handshake_is_in_progress(
+    customer_client, context, monkeypatch
+):
+    monkeypatch.setattr(context.socket_server, "disconnect", AsyncMock())
+
+    async with begin_transaction(context) as transaction:
+        principal = await authenticate_token(transaction, customer_client.token, lock_session=True)
+        register_socket(transaction, socket_id="socket-1", session_id=principal.session_id)
+        sign_out_task = asyncio.create_task(customer_client.delete("/auth/session"))
+        await wait_for_blocked_query(context.engine)
+    await sign_out_task
+
+    context.socket_server.disconnect.assert_awaited_once_with("socket-1")
 
 
 async def test_socket_with_invalid_token_is_refused(connect_socket):
