@@ -707,7 +707,14 @@ def upgrade() -> None:
         "bookings",
         ["store_id", "business_date"],
         unique=False,
-        postgresql_include=["branch_id", "status", "cancellation_cause", "forfeited_satang"],
+        postgresql_include=[
+            "branch_id",
+            "status",
+            "cancellation_cause",
+            "forfeited_satang",
+            "staff_id",
+            "duration_min",
+        ],
     )
     op.create_index(
         op.f("ix_bookings_store_id_customer_id_status"),

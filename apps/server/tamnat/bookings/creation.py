@@ -104,7 +104,7 @@ async def create_booking(
 
     query = SlotQuery.from_service(branch, service, body.staff_id, CUSTOMER_NOTICE)
     placement = await find_slot_placement(transaction, query, body.start)
-    staff = await select_least_booked_staff(transaction, placement)
+    staff_id, staff_name = await select_least_booked_staff(transaction, placement)
 
     voucher = await find_voucher(transaction, key, body.voucher_code)
     terms = calculate_terms(store, service, voucher)
@@ -115,7 +115,7 @@ async def create_booking(
         transaction, branch, service, user_id=customer.id, request_id=body.request_id
     )
     booking.customer_id = customer.id
-    booking.staff_id = staff.id
+    booking.staff_id = staff_id
     booking.is_any_staff = body.staff_id is None
     booking.voucher_id = voucher.id if voucher else None
     booking.discount_satang = terms.discount_satang
@@ -126,7 +126,7 @@ async def create_booking(
     await emit_queue_updates(transaction, booking)
     if booking.status == BookingStatus.CONFIRMED:
         await notify_operators(transaction, booking, NEW_BOOKING_TITLE, actor_id=customer.id)
-    row = DetailRow(booking, staff.name, customer.name, customer.phone, store, branch)
+    row = DetailRow(booking, staff_name, customer.name, customer.phone, store, branch)
     return build_booking_read(transaction, row, queue=[])
 
 

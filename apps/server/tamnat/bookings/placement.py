@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func
+from sqlalchemy import bindparam, func
 from sqlmodel import col, select
 
 from tamnat.bookings.availability import SlotQuery, load_period_search, load_search
@@ -20,6 +20,7 @@ from tamnat.transaction import Transaction
 BOOKED_MINUTES = (
     select(Booking.staff_id, func.sum(Booking.duration_min).label("total"))
     .where(
+        Booking.store_id == bindparam("store_id"),
         Booking.branch_id == bindparam("branch_id"),
         Booking.business_date == bindparam("business_date"),
         Booking.status != BookingStatus.CANCELLED,
@@ -28,12 +29,11 @@ BOOKED_MINUTES = (
     .group_by(col(Booking.staff_id))
     .subquery()
 )
-LEAST_BOOKED_STAFF_QUERY = (
-    select(Staff)
+STAFF_BY_BOOKED_MINUTES_QUERY = (
+    select(Staff.id, Staff.name)
     .outerjoin(BOOKED_MINUTES, BOOKED_MINUTES.c.staff_id == Staff.id)
-    .where(Staff.id == any_(bindparam("staff_ids")))
+    .where(Staff.branch_id == bindparam("branch_id"))
     .order_by(BOOKED_MINUTES.c.total.nulls_first(), col(Staff.created_at), col(Staff.name))
-    .limit(1)
 )
 
 
@@ -101,19 +101,23 @@ async def find_earliest_placement(transaction: Transaction, query: SlotQuery) ->
     return build_placement(query, search, business_date, start)
 
 
-async def select_least_booked_staff(transaction: Transaction, placement: Placement) -> Staff:
+async def select_least_booked_staff(
+    transaction: Transaction, placement: Placement
+) -> tuple[UUID, str]:
+    """Returns the staff member's id and name."""
     params = {
+        "store_id": placement.query.branch.store_id,
         "branch_id": placement.query.branch.id,
         "business_date": placement.business_date,
-        "staff_ids": placement.free_staff_ids,
     }
-    return (await transaction.session.exec(LEAST_BOOKED_STAFF_QUERY, params=params)).one()
+    rows = await transaction.session.exec(STAFF_BY_BOOKED_MINUTES_QUERY, params=params)
+    return next((staff_id, name) for staff_id, name in rows if staff_id in placement.free_staff_ids)
 
 
 async def apply_placement(transaction: Transaction, booking: Booking, placement: Placement) -> None:
     """A booking that is moved keeps its staff member, if that one is free."""
     if booking.staff_id not in placement.free_staff_ids:
-        booking.staff_id = (await select_least_booked_staff(transaction, placement)).id
+        booking.staff_id, _ = await select_least_booked_staff(transaction, placement)
     branch = placement.query.branch
     booking.business_date = placement.business_date
     booking.start = placement.start

@@ -1,10 +1,11 @@
 """The stored bookings that a new one may repeat, or that count towards its customer's limits."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam
-from sqlmodel import and_, or_, select
+from sqlalchemy import bindparam, null, union_all
+from sqlmodel import select
 
 from tamnat.bookings.models import IS_ACTIVE, Booking, BookingStatus
 from tamnat.errors import ConflictError, ErrorCode, InvalidInputError
@@ -13,15 +14,16 @@ from tamnat.transaction import Transaction
 
 MAX_ACTIVE_BOOKING_COUNT = 10
 
-IS_SAME_REQUEST = and_(
-    Booking.created_by_id == bindparam("user_id"), Booking.request_id == bindparam("request_id")
-)
-IS_SAME_CUSTOMER = and_(
-    Booking.store_id == bindparam("store_id", None),
-    Booking.customer_id == bindparam("customer_id", None),
-)
-PRIOR_BOOKINGS_QUERY = select(Booking.id, Booking.status, IS_SAME_REQUEST).where(
-    or_(IS_SAME_REQUEST, and_(IS_SAME_CUSTOMER, IS_ACTIVE))
+# With OR instead of a union, PostgreSQL scans the index entries of the whole store.
+PRIOR_BOOKINGS_QUERY: Any = union_all(
+    select(Booking.id, Booking.status).where(
+        Booking.created_by_id == bindparam("user_id"), Booking.request_id == bindparam("request_id")
+    ),
+    select(null(), Booking.status).where(
+        Booking.store_id == bindparam("store_id", None),
+        Booking.customer_id == bindparam("customer_id", None),
+        IS_ACTIVE,
+    ),
 )
 
 
@@ -46,12 +48,8 @@ async def load_prior_bookings(
 ) -> PriorBookings:
     """The caller holds the locks of the branch and the customer. A guest has no `key`."""
     params = {"user_id": user_id, "request_id": request_id, **(key._asdict() if key else {})}
-    rows = await transaction.session.exec(PRIOR_BOOKINGS_QUERY, params=params)
-    repeated_booking_id = None
-    active_statuses = []
-    for booking_id, status, is_same_request in rows:
-        if is_same_request:
-            repeated_booking_id = booking_id
-        else:
-            active_statuses.append(BookingStatus(status))
-    return PriorBookings(repeated_booking_id, active_statuses)
+    rows = (await transaction.session.exec(PRIOR_BOOKINGS_QUERY, params=params)).all()
+    return PriorBookings(
+        repeated_booking_id=next((row.id for row in rows if row.id), None),
+        active_statuses=[row.status for row in rows if row.id is None],
+    )
