@@ -3,6 +3,8 @@ import { captureScreen, failRequests, stallRequests, tapButton, waitForText } fr
 captureScreen('mini-app-splash', async ({ page, openApp }) => {
   await stallRequests(page, '**/auth/line/sessions');
   await openApp('/', 'customer');
+  // An indeterminate progress bar never gives two equal pictures.
+  await page.getByRole('progressbar').evaluate((element) => element.setAttribute('value', '0.5'));
 });
 
 captureScreen('mini-app-init-failure', async ({ page, openApp }) => {

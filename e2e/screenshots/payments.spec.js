@@ -1,5 +1,6 @@
 import { captureScreen, failRequests, stallRequests, tapButton, waitForText } from './capture';
-import { createShop, savePaymentSettings } from '../support/factories';
+import { createShop, createUser, savePaymentSettings } from '../support/factories';
+import { createTopup } from '../support/walletFactories';
 
 const SLIPS_PATH = '/Operator/OperatorTabs/Slips';
 const SETTINGS_PATH = '/Operator/PaymentSettings';
@@ -68,6 +69,21 @@ captureScreen('slip-review-rejected', async ({ page, openApp }) => {
   await tapButton(page, 'ประวัติ', 'tab');
   await tapButton(page, 'ไม่อนุมัติ');
   await waitForText(page, 'ทำรายการโดย');
+});
+
+captureScreen('slip-review-deleted-customer', async ({ page, openApp, server }) => {
+  const shop = await createShop(server);
+  await savePaymentSettings(shop);
+  const customer = await createUser(server);
+  const topup = await createTopup(server, customer, shop);
+  const rejectionUrl = `/stores/${shop.store.id}/topups/${topup.id}/reject`;
+  await shop.owner.post(rejectionUrl, { reason: 'ยอดเงินไม่ตรง' });
+  const lineCredentials = { idToken: customer.login, accessToken: customer.login };
+  await customer.post('/me/deletion', { lineCredentials });
+  await openApp(SLIPS_PATH, shop.owner.login);
+  await tapButton(page, 'ประวัติ', 'tab');
+  await tapButton(page, 'ไม่อนุมัติ');
+  await waitForText(page, 'ไม่มีรูปสลิปแล้ว');
 });
 
 captureScreen('payment-settings', async ({ page, openApp }) => {
