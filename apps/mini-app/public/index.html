@@ -33,13 +33,10 @@
         display: grid;
         place-content: center;
         justify-items: center;
-        gap: 16px;
+        gap: 24px;
         background: #1b44b8;
         color: #fff;
         font: 16px/1.6 sans-serif;
-      }
-      #splash strong {
-        font-size: 36px;
       }
       #splash progress {
         accent-color: #ffc629;
@@ -60,7 +57,6 @@
           stroke-linejoin="round"
         />
       </svg>
-      <strong>ตามนัด</strong>
       <progress aria-label="กำลังเปิดแอป"></progress>
       <noscript>กรุณาเปิดใช้ JavaScript เพื่อใช้งานตามนัด</noscript>
     </div>
